@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { WEATHER_KEYS, type WeatherKey } from '../weather';
+
+const readingSchema = z.number().nullable();
+const weatherShape = Object.fromEntries(WEATHER_KEYS.map((key) => [key, readingSchema])) as Record<
+  WeatherKey,
+  typeof readingSchema
+>;
+
+const forecastHourSchema = z.object({ time: z.iso.datetime(), ...weatherShape });
+export type ForecastHour = z.infer<typeof forecastHourSchema>;
+
+export const creditSchema = z.object({
+  /** Shown as "Weather data by <name>". */
+  name: z.string(),
+  url: z.httpUrl().nullable(),
+});
+export type Credit = z.infer<typeof creditSchema>;
+
+const provenanceShape = {
+  credit: creditSchema,
+  /** When the server fetched the data from its provider. */
+  fetchedAt: z.iso.datetime(),
+  /** The centre of the wave model's cell, which near a coast can be far from the request. */
+  waveCell: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+  /** The provider calls that failed. Their fields are null because they are unknown, not absent. */
+  unavailable: z.array(z.enum(['marine', 'atmosphere'])),
+};
+
+export const forecastSchema = forecastHourSchema.extend(provenanceShape);
+export type Forecast = z.infer<typeof forecastSchema>;
+
+export const outlookSchema = z.object({ hours: z.array(forecastHourSchema), ...provenanceShape });
+export type Outlook = z.infer<typeof outlookSchema>;

@@ -1,0 +1,13 @@
+export const BOAT_TYPES = ['monohull', 'catamaran', 'motorboat'] as const;
+export type BoatType = (typeof BOAT_TYPES)[number];
+
+export interface Boat {
+  type: BoatType;
+  lengthM: number;
+  /** Through the water. */
+  speedKn: number;
+  /** True, clockwise from north. */
+  headingDeg: number;
+}
+
+export const DEFAULT_BOAT: Boat = { type: 'monohull', lengthM: 12, speedKn: 0, headingDeg: 0 };

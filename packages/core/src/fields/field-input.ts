@@ -1,0 +1,74 @@
+import { clamp, roundTo, wrapDegrees } from '../numbers';
+import { getDisplayUnit, type UnitPreferences } from '../units/units';
+import type { Field } from './fields';
+import { parseDecimal } from './parse-decimal';
+
+/** The state of one numeric input. An unedited value stays exact through unit switches. */
+export interface FieldInput {
+  /** In the stored unit. Null when the text is blank or is not a number. */
+  value: number | null;
+  /** The text as typed, and the units it was typed in. Absent until the user edits the field. */
+  typed?: { text: string; preferences: UnitPreferences };
+}
+
+export type FieldError = 'notANumber' | 'notAnInteger' | 'outOfRange' | 'fullCircle';
+
+/** The limits as the screen shows them: whole numbers in the display unit. */
+export function getDisplayRange(
+  field: Field,
+  preferences: UnitPreferences,
+): { min: number; max: number } {
+  const unit = getDisplayUnit(field.quantity, preferences);
+  return {
+    min: roundTo(unit.fromStored(field.min), 0),
+    max: roundTo(unit.fromStored(field.max), 0),
+  };
+}
+
+export function parseFieldText(
+  field: Field,
+  text: string,
+  preferences: UnitPreferences,
+): FieldInput {
+  const displayValue = parseDecimal(text);
+  return {
+    value: displayValue === null ? null : toStoredValue(field, displayValue, preferences),
+    typed: { text, preferences },
+  };
+}
+
+/** Blank is not an error here: each form decides which of its fields are required. */
+export function validateFieldInput(field: Field, { value, typed }: FieldInput): FieldError | null {
+  if (value === null) return typed?.text.trim() ? 'notANumber' : null;
+  if (field.quantity === 'direction' && value === 360) return 'fullCircle';
+  if (value < field.min || value > field.max) return 'outOfRange';
+  if (field.isInteger && !Number.isInteger(value)) return 'notAnInteger';
+  return null;
+}
+
+/** Moves to the next multiple of the step. Directions wrap; other fields stop at their limits. */
+export function stepFieldInput(
+  field: Field,
+  { value }: FieldInput,
+  sign: 1 | -1,
+  preferences: UnitPreferences,
+): FieldInput {
+  const unit = getDisplayUnit(field.quantity, preferences);
+  const step = preferences.units === 'imperial' ? (field.imperialStep ?? field.step) : field.step;
+  const displayValue = roundTo(unit.fromStored(value ?? 0), unit.decimals);
+  const stepCount = roundTo(displayValue / step, 6);
+  const nextStepCount = sign > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
+  const nextValue = roundTo(nextStepCount * step, unit.decimals);
+  if (field.quantity === 'direction') return { value: wrapDegrees(nextValue) };
+
+  const { min, max } = getDisplayRange(field, preferences);
+  return { value: toStoredValue(field, clamp(nextValue, min, max), preferences) };
+}
+
+/** A displayed limit is valid even where it converts to just outside the range: 13 ft is 4 m. */
+function toStoredValue(field: Field, displayValue: number, preferences: UnitPreferences): number {
+  const storedValue = getDisplayUnit(field.quantity, preferences).toStored(displayValue);
+  const { min, max } = getDisplayRange(field, preferences);
+  const isInDisplayRange = displayValue >= min && displayValue <= max;
+  return isInDisplayRange ? clamp(storedValue, field.min, field.max) : storedValue;
+}
