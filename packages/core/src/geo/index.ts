@@ -1,0 +1,3 @@
+export * from './format-position';
+export * from './great-circle';
+export * from './parse-position';
