@@ -1,0 +1,7 @@
+import type { Config } from 'drizzle-kit';
+
+export default {
+  dialect: 'postgresql',
+  schema: './src/database/schema.ts',
+  out: './migrations',
+} satisfies Config;

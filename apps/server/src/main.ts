@@ -1,0 +1,49 @@
+import path from 'node:path';
+
+import closeWithGrace from 'close-with-grace';
+import { Registry } from 'prom-client';
+
+import { buildServer } from './build-server';
+import { buildMetricsServer } from './metrics';
+import { createOpenMeteoProvider } from './provider/open-meteo';
+import { parseSettings, SettingsError, type Settings } from './settings';
+
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+
+function readSettingsOrExit(): Settings {
+  try {
+    return parseSettings(process.env);
+  } catch (error) {
+    if (!(error instanceof SettingsError)) throw error;
+    console.error(`Invalid settings (see docs/server.md):\n${error.message}`);
+    process.exit(1);
+  }
+}
+
+const settings = readSettingsOrExit();
+const metricsRegistry = new Registry();
+const metricsServer = buildMetricsServer(metricsRegistry);
+const server = await buildServer({
+  provider: createOpenMeteoProvider(settings.openMeteo),
+  databaseUrl: settings.databaseUrl,
+  migrationsDirectory: path.join(import.meta.dirname, '../migrations'),
+  rateLimitPerMinute: settings.rateLimitPerMinute,
+  trustedProxies: settings.trustedProxies,
+  logger: { level: settings.logLevel },
+  metricsRegistry,
+});
+
+closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ signal, err }) => {
+  if (err) server.log.fatal({ err }, 'Shutting down after an uncaught error');
+  else server.log.info({ signal }, 'Shutting down');
+  await Promise.all([server.close(), metricsServer.close()]);
+});
+
+if (settings.metricsPort !== undefined) {
+  await metricsServer.listen({ host: settings.host, port: settings.metricsPort });
+}
+await server.listen({
+  host: settings.host,
+  port: settings.port,
+  listenTextResolver: (address) => `Listening on port ${new URL(address).port}`,
+});

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
+
+const parameterSchema = z
+  .string({ error: ({ input }) => (input === undefined ? 'is required' : 'must be given once') })
+  .trim();
+
+/** Not `z.coerce.number()`, which reads an empty parameter as 0. */
+function createDegreesSchema(limitDeg: number): z.ZodType<number, string> {
+  const range = `from -${limitDeg} to ${limitDeg}`;
+  return parameterSchema
+    .regex(DECIMAL_PATTERN, 'must be a decimal number')
+    .transform(Number)
+    .refine((degrees) => Math.abs(degrees) <= limitDeg, `must be ${range}`)
+    .describe(`WGS 84 decimal degrees, ${range}`);
+}
+
+/** Rewrites other forms of an ISO 8601 time as RFC 3339. */
+function normalizeTime(time: string): string {
+  return time
+    .replace(/ (?=\d\d:?\d\d$)/, '+') // An unescaped "+" in a query arrives as a space.
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2') // An offset without a colon.
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'); // A time without seconds.
+}
+
+export const outlookQuerySchema = z.object({
+  lat: createDegreesSchema(90),
+  lon: createDegreesSchema(180),
+});
+
+export const forecastQuerySchema = outlookQuerySchema.extend({
+  time: parameterSchema
+    .overwrite(normalizeTime)
+    .pipe(
+      z.iso.datetime({
+        offset: true,
+        error: 'must be an ISO 8601 time with Z or a UTC offset, such as 2025-06-01T14:00:00Z',
+      }),
+    )
+    .describe('ISO 8601 with Z or a UTC offset, from 24 hours ago to 7 days ahead'),
+});
