@@ -11,3 +11,10 @@ export interface Boat {
 }
 
 export const DEFAULT_BOAT: Boat = { type: 'monohull', lengthM: 12, speedKn: 0, headingDeg: 0 };
+
+/** R: how much each type moves, relative to a monohull. */
+export const BOAT_TYPE_FACTORS: Record<BoatType, number> = {
+  monohull: 1,
+  catamaran: 0.85,
+  motorboat: 1.2,
+};

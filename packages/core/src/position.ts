@@ -24,3 +24,9 @@ export function roundPosition({ lat, lon }: Position): Position {
   const roundedLon = roundTo(wrapLongitude(lon), 2);
   return { lat: roundTo(lat, 2), lon: roundedLon === 180 ? -180 : roundedLon };
 }
+
+/** Positions with the same key share one forecast. */
+export function getPositionKey(position: Position): string {
+  const { lat, lon } = roundPosition(position);
+  return `${lat},${lon}`;
+}

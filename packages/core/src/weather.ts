@@ -18,20 +18,24 @@ export type WeatherKey = (typeof WEATHER_KEYS)[number];
 /** Null is unknown, never zero. */
 export type Weather = Record<WeatherKey, number | null>;
 
-/** The input of the comfort, hazard and motion models. */
-export interface Sea {
+export interface Waves {
   /** Significant height. */
   waveHeightM: number;
-  /** Mean period. */
+  /** Mean period. It may be 0 only when the height is 0. */
   wavePeriodS: number;
   /** The true direction that the waves come from. */
   waveFromDeg: number;
+}
+
+/** The input of the comfort, hazard and motion models. */
+export interface Sea extends Waves {
   windSpeedMs?: number | null;
   wmoCode?: number | null;
 }
 
-export function hasWaves<T extends Weather>(weather: T): weather is T & Sea {
+/** A forecast period of 0 is how wave models mark land and ice, not a flat calm. */
+export function hasWaves<T extends Weather>(weather: T): weather is T & Waves {
   return (
-    weather.waveHeightM !== null && weather.wavePeriodS !== null && weather.waveFromDeg !== null
+    weather.waveHeightM !== null && weather.waveFromDeg !== null && (weather.wavePeriodS ?? 0) > 0
   );
 }

@@ -46,6 +46,11 @@ export function validateFieldInput(field: Field, { value, typed }: FieldInput): 
   return null;
 }
 
+/** Null when the input is blank or invalid. */
+export function getValidValue(field: Field, input: FieldInput): number | null {
+  return validateFieldInput(field, input) ? null : input.value;
+}
+
 /** Moves to the next multiple of the step. Directions wrap; other fields stop at their limits. */
 export function stepFieldInput(
   field: Field,

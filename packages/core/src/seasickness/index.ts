@@ -1,1 +1,3 @@
-export {};
+export * from './boat-motion';
+export * from './dose';
+export * from './weighting';

@@ -30,7 +30,7 @@ export interface UnitPreferences {
 }
 
 const LENGTH_UNITS: Record<UnitSystem, Unit> = {
-  metric: defineScaledUnit('m', 1),
+  metric: defineScaledUnit('m', 2),
   imperial: defineScaledUnit('ft', 1, 0.3048),
 };
 
