@@ -84,6 +84,11 @@ module.exports = defineConfig(
       ],
     },
   },
+  {
+    // Only Metro inlines `process.env`.
+    ignores: ['apps/mobile/**', 'dev/index.tsx', 'dev/browser/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 );

@@ -1,0 +1,42 @@
+import type { Language, Settings } from '@seasick/core';
+import { createContext } from 'react';
+
+import type { SqlConnection } from '../data/sql-connection';
+import type { OutlookSource, WeatherSource } from './forecasts';
+import type { LocationSource } from './location';
+import type { OpenMapDatabase } from './map-database';
+import { useRequiredContext } from './use-required-context';
+
+export interface DeviceLocale {
+  /** BCP 47 tags, most preferred first. */
+  languageTags: string[];
+  usesMetricSystem: boolean;
+  uses24HourClock: boolean;
+}
+
+/** What the platform needs for the parts that it draws itself, such as pickers and the window. */
+export interface SystemAppearance {
+  theme: Settings['theme'];
+  backgroundColor: string;
+  language: Language;
+}
+
+/** Everything outside the app's own code. An entry point builds it and hands it to `<App>`. */
+export interface Services {
+  openDatabase: () => Promise<SqlConnection>;
+  openMapDatabase: OpenMapDatabase;
+  weatherSource: WeatherSource;
+  outlookSource: OutlookSource;
+  locationSource: LocationSource;
+  getDeviceLocale: () => DeviceLocale;
+  setSystemAppearance: (appearance: SystemAppearance) => void;
+  getNowMs: () => number;
+  createId: () => string;
+  reportError: (error: unknown) => void;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { type Glyph, Icon } from './icon';
+import { Column, Row } from './layout';
+import { Heading } from './text';
+import { RADIUS, SPACE, useTheme } from './theme';
+
+interface CardProps extends ViewProps {
+  title?: string;
+  icon?: Glyph;
+  /** Tighter spacing, for a stack of `ListRow`s. */
+  isList?: boolean;
+}
+
+export function Card({ title, icon, isList, style, children, ...props }: CardProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.card,
+        isList && styles.list,
+        { backgroundColor: colors.card, borderColor: colors.outline },
+        style,
+      ]}
+      {...props}
+    >
+      {title !== undefined && (
+        <Row gap="s">
+          {icon && <Icon glyph={icon} color="action" />}
+          <Column fills>
+            <Heading>{title}</Heading>
+          </Column>
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 1, borderRadius: RADIUS.card, padding: SPACE.l, gap: SPACE.m },
+  list: { paddingVertical: SPACE.xs, gap: 0 },
+});

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DirectionView } from './layout';
+import { Screen } from './screen';
+import { useTheme } from './theme';
+
+/** A `Screen` over the whole window, for a picker that returns a value. Visible while mounted. */
+export function ModalScreen(
+  props: ComponentProps<typeof Screen> & { onBack: () => void },
+): ReactNode {
+  const { direction } = useTheme();
+  return (
+    <Modal animationType="fade" aria-label={props.title} onRequestClose={props.onBack}>
+      {/* A modal is its own native window, with its own insets. */}
+      <SafeAreaProvider>
+        <DirectionView direction={direction} style={StyleSheet.absoluteFill}>
+          <Screen {...props} />
+        </DirectionView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS, useTheme } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  color?: ColorName;
+  isBold?: boolean;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isBold,
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors, direction, fontFamily } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        variantStyles[variant],
+        { color: colors[color], fontFamily, writingDirection: direction },
+        isBold && styles.bold,
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** A heading below the screen's title. */
+export function Heading({ level = 2, ...props }: TextProps & { level?: 2 | 3 }): ReactNode {
+  return (
+    <Text
+      role="heading"
+      aria-level={level}
+      variant={level === 2 ? 'heading' : 'body'}
+      isBold
+      {...props}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(TEXT_VARIANTS);
+
+const styles = StyleSheet.create({
+  bold: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});
