@@ -53,6 +53,7 @@ function createNativeProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
   };
 }
 

@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import * as SplashScreen from 'expo-splash-screen';
+
+import { openDatabase } from './src/device/database';
+import { createForecastApi } from './src/device/forecast-api';
+import { getDeviceLocale } from './src/device/locale';
+import { locationSource } from './src/device/location';
+import { openMapDatabase } from './src/device/map-database';
+import { setSystemAppearance } from './src/device/system-appearance';
+import type { Services } from './src/services/services';
+import { App } from './src/shell/app';
+
+const forecastApi = createForecastApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL ?? '', fetch });
+
+const services: Services = {
+  openDatabase,
+  openMapDatabase,
+  weatherSource: forecastApi,
+  outlookSource: forecastApi,
+  locationSource,
+  getDeviceLocale,
+  setSystemAppearance,
+  getNowMs: () => Date.now(),
+  createId: randomUUID,
+  reportError: console.error,
+};
+
+void SplashScreen.preventAutoHideAsync();
+registerRootComponent(() => <App services={services} onReady={SplashScreen.hide} />);

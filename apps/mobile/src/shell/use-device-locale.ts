@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { type DeviceLocale, useServices } from '../services/services';
+
+/** Read again on return from the background, where the user may have changed the system settings. */
+export function useDeviceLocale(): DeviceLocale {
+  const { getDeviceLocale } = useServices();
+  const [deviceLocale, setDeviceLocale] = useState(getDeviceLocale);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      setDeviceLocale(getDeviceLocale()),
+    );
+    return () => subscription.remove();
+  }, [getDeviceLocale]);
+
+  return deviceLocale;
+}

@@ -1,0 +1,25 @@
+import { DatabaseInUseError, type SqlConnection } from '@seasick/mobile/src/data/sql-connection';
+import { openDatabase as openExpoDatabase } from '@seasick/mobile/src/device/database';
+
+/** Long enough for a page that is being reloaded to release the lock. */
+const LOCK_TIMEOUT_MS = 3000;
+
+/** The browser's SQLite files can be open in one tab only. The lock is held until the tab closes. */
+function acquireTabLock(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('database', { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
+        resolve();
+        return new Promise(() => undefined);
+      })
+      .catch(() => reject(new DatabaseInUseError('Another tab holds the database lock')));
+  });
+}
+
+let hasTabLock = false;
+
+export async function openDatabase(): Promise<SqlConnection> {
+  if (!hasTabLock) await acquireTabLock();
+  hasTabLock = true;
+  return openExpoDatabase();
+}

@@ -1,0 +1,38 @@
+// The browser's entry point: the same app, with the browser's adapters and the stand-ins.
+import '@expo/metro-runtime';
+
+import { createForecastApi } from '@seasick/mobile/src/device/forecast-api';
+import { getDeviceLocale } from '@seasick/mobile/src/device/locale';
+import type { Services } from '@seasick/mobile/src/services/services';
+import { App } from '@seasick/mobile/src/shell/app';
+import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
+
+import { openDatabase } from './browser/database';
+import { registerFonts } from './browser/fonts';
+import { locationSource } from './browser/location';
+import { openMapDatabase, preloadMapDatabase } from './browser/map-database';
+import { setSystemAppearance } from './browser/system-appearance';
+
+const forecastApi = createForecastApi({
+  baseUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
+  fetch,
+});
+
+const services: Services = {
+  openDatabase,
+  openMapDatabase,
+  weatherSource: forecastApi,
+  outlookSource: forecastApi,
+  locationSource,
+  getDeviceLocale,
+  setSystemAppearance,
+  getNowMs: () => Date.now(),
+  createId: () => crypto.randomUUID(),
+  reportError: console.error,
+};
+
+// Hides inactive tabs, as phones do by default.
+enableScreens();
+registerFonts();
+registerRootComponent(() => <App services={services} onReady={preloadMapDatabase} />);

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import { render, screen } from '@testing-library/react-native';
+
+import { ForecastError } from '../../apps/mobile/src/services/forecasts';
+import { App } from '../../apps/mobile/src/shell/app';
+import { openSqlite } from '../support/sqlite';
+
+const rejectAsOffline = () => Promise.reject(new ForecastError('offline'));
+
+/** Renders the whole app on a fresh SQLite database, offline, and waits for its first screen. */
+export async function renderApp(serviceOverrides = {}) {
+  const services = {
+    openDatabase: () => openSqlite(),
+    weatherSource: { getForecast: rejectAsOffline },
+    outlookSource: { getOutlook: rejectAsOffline },
+    getDeviceLocale: () => ({
+      languageTags: ['en-GB'],
+      usesMetricSystem: true,
+      uses24HourClock: true,
+    }),
+    setSystemAppearance: jest.fn(),
+    getNowMs: () => Date.now(),
+    createId: randomUUID,
+    reportError: jest.fn(),
+    ...serviceOverrides,
+  };
+  render(<App services={services} onReady={jest.fn()} />);
+  await screen.findAllByRole('heading');
+  return services;
+}
