@@ -1,1 +1,2 @@
+export * from './fetch-schemas';
 export * from './records';

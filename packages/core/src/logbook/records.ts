@@ -3,11 +3,21 @@ import type { LogFieldKey } from '../fields/fields';
 import type { Position, Spot } from '../position';
 import type { WeatherKey } from '../weather';
 
+/** In UTF-16 code units, as text inputs count them. */
+export const MAX_TRIP_NAME_LENGTH = 60;
+export const MAX_NOTES_LENGTH = 10_000;
+
 export interface Trip {
   id: string;
   name: string;
   createdAt: string;
   updatedAt: string;
+}
+
+/** The request and the provider behind an entry's fetched values. */
+export interface FetchOrigin extends Position {
+  time: string;
+  credit: Credit;
 }
 
 export interface LogEntry extends Spot, Record<LogFieldKey, number | null> {
@@ -18,8 +28,7 @@ export interface LogEntry extends Spot, Record<LogFieldKey, number | null> {
   /** The offset at which the entry was written. It is always shown in that clock time. */
   utcOffsetMin: number;
   fetchedFields: WeatherKey[];
-  /** The request and the provider behind `fetchedFields`. */
-  fetchOrigin: (Position & { time: string; credit: Credit }) | null;
+  fetchOrigin: FetchOrigin | null;
   /** Saved from a prediction, not observed. */
   isForecast: boolean;
   score: number | null;

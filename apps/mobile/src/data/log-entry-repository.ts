@@ -1,0 +1,52 @@
+import type { LogEntry, Trip } from '@seasick/core/logbook';
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Database } from './database';
+import { fromLogEntryRow, toLogEntryRow } from './log-entry-row';
+import { logEntries } from './tables/log-entries';
+import { trips } from './tables/trips';
+
+/** The sort key of an entry within its trip. */
+export type LogEntryCursor = Pick<LogEntry, 'time' | 'id'>;
+
+export async function findLogEntry(database: Database, id: string): Promise<LogEntry | null> {
+  const row = await database.select().from(logEntries).where(eq(logEntries.id, id)).get();
+  return row ? fromLogEntryRow(row) : null;
+}
+
+/** One page in time order. `after` is the previous page's last entry, or null for the first page. */
+export async function listLogEntries(
+  database: Database,
+  tripId: string,
+  { after, limit }: { after: LogEntryCursor | null; limit: number },
+): Promise<LogEntry[]> {
+  const isAfterCursor = after
+    ? sql`(${logEntries.time}, ${logEntries.id}) > (${after.time}, ${after.id})`
+    : undefined;
+  const rows = await database
+    .select()
+    .from(logEntries)
+    .where(and(eq(logEntries.tripId, tripId), isAfterCursor))
+    .orderBy(logEntries.time, logEntries.id)
+    .limit(limit);
+  return rows.map(fromLogEntryRow);
+}
+
+/** Inserts or replaces `entry`. With `newTrip`, the trip and its first entry are stored atomically. */
+export async function saveLogEntry(
+  database: Database,
+  entry: LogEntry,
+  newTrip?: Trip,
+): Promise<void> {
+  const row = toLogEntryRow(entry);
+  const upsertEntry = database
+    .insert(logEntries)
+    .values(row)
+    .onConflictDoUpdate({ target: logEntries.id, set: row });
+  if (newTrip) await database.batch([database.insert(trips).values(newTrip), upsertEntry]);
+  else await upsertEntry;
+}
+
+export async function deleteLogEntry(database: Database, id: string): Promise<void> {
+  await database.delete(logEntries).where(eq(logEntries.id, id));
+}
