@@ -4,6 +4,7 @@ import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
+import { Linking } from 'react-native';
 
 import {
   LOCATION_TIMEOUT_MS,
@@ -40,4 +41,5 @@ export const locationSource: LocationSource = {
       return { ok: false, failure: 'unavailable' };
     }
   },
+  openSettings: () => void Linking.openSettings(),
 };

@@ -11,4 +11,6 @@ export type LocationResult =
 export interface LocationSource {
   /** Asks for permission if needed, then waits up to `LOCATION_TIMEOUT_MS`. Never rejects. */
   getCurrentPosition: () => Promise<LocationResult>;
+  /** Opens the system page where a denied permission can be granted, if the platform has one. */
+  openSettings?: () => void;
 }

@@ -1,6 +1,11 @@
+type SqlParameter = string | number | null;
+
 /** The bundled, read-only SQLite database of tiles, places and countries (docs/map.md). */
 export interface MapDatabase {
-  getAllAsync: <Row>(sql: string, parameters: (string | number)[]) => Promise<Row[]>;
+  getAllAsync: <Row>(
+    sql: string,
+    parameters: SqlParameter[] | Record<string, SqlParameter>,
+  ) => Promise<Row[]>;
 }
 
 /** Opens the database on the first call; later calls resolve to the same connection. */

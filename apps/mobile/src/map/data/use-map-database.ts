@@ -1,0 +1,13 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { MapDatabase } from '../../services/map-database';
+import { useServices } from '../../services/services';
+
+export function useMapDatabase(): UseQueryResult<MapDatabase> {
+  const { openMapDatabase } = useServices();
+  return useQuery({
+    queryKey: ['mapDatabase'],
+    queryFn: openMapDatabase,
+    structuralSharing: false,
+  });
+}
