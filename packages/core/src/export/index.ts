@@ -1,0 +1,2 @@
+export * from './cell-values';
+export * from './file-name';
