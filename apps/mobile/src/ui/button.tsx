@@ -45,6 +45,8 @@ interface ButtonProps extends ButtonBaseProps {
   isBusy?: boolean;
   /** For rows of short choices. */
   isCompact?: boolean;
+  /** Read by screen readers after a `label` that is only a symbol. */
+  hint?: string;
 }
 
 export function Button({
@@ -55,6 +57,7 @@ export function Button({
   isDisabled,
   isBusy,
   isCompact,
+  hint,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const color = CONTENT_COLORS[variant];
@@ -63,6 +66,7 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={isBusy}
+      accessibilityHint={hint}
       disabled={isDisabled}
       onPress={isBusy ? undefined : onPress}
       style={[
