@@ -9,6 +9,7 @@ import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 
 import { openDatabase } from './browser/database';
+import { fileService } from './browser/files';
 import { registerFonts } from './browser/fonts';
 import { locationSource } from './browser/location';
 import { openMapDatabase, preloadMapDatabase } from './browser/map-database';
@@ -22,6 +23,7 @@ const forecastApi = createForecastApi({
 const services: Services = {
   openDatabase,
   openMapDatabase,
+  fileService,
   weatherSource: forecastApi,
   outlookSource: forecastApi,
   locationSource,

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { openDatabase } from './src/device/database';
+import { fileService } from './src/device/files';
 import { createForecastApi } from './src/device/forecast-api';
 import { getDeviceLocale } from './src/device/locale';
 import { locationSource } from './src/device/location';
@@ -16,6 +17,7 @@ const forecastApi = createForecastApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL
 const services: Services = {
   openDatabase,
   openMapDatabase,
+  fileService,
   weatherSource: forecastApi,
   outlookSource: forecastApi,
   locationSource,

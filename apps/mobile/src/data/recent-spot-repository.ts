@@ -4,7 +4,7 @@ import { and, between, desc, notInArray, sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { recentSpots } from './tables/recent-spots';
 
-const MAX_RECENT_SPOTS = 8;
+export const MAX_RECENT_SPOTS = 8;
 /** A new spot replaces those within about 2 km, because two taps never hit the same coordinates. */
 const DUPLICATE_RADIUS_DEG = 0.02;
 /** Insertion order. Unlike `usedAt`, it is unaffected by changes of the phone's clock. */

@@ -2,6 +2,7 @@ import type { Language, Settings } from '@seasick/core';
 import { createContext } from 'react';
 
 import type { SqlConnection } from '../data/sql-connection';
+import type { FileService } from './files';
 import type { OutlookSource, WeatherSource } from './forecasts';
 import type { LocationSource } from './location';
 import type { OpenMapDatabase } from './map-database';
@@ -25,6 +26,7 @@ export interface SystemAppearance {
 export interface Services {
   openDatabase: () => Promise<SqlConnection>;
   openMapDatabase: OpenMapDatabase;
+  fileService: FileService;
   weatherSource: WeatherSource;
   outlookSource: OutlookSource;
   locationSource: LocationSource;

@@ -35,8 +35,13 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const { colors, direction } = useTheme();
+
+  function cancelUnlessBusy(): void {
+    if (!isBusy) onCancel();
+  }
+
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+    <Modal transparent animationType="fade" aria-label={title} onRequestClose={cancelUnlessBusy}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.backdrop}>
           <DirectionView direction={direction} style={styles.dialog}>
