@@ -42,6 +42,9 @@ CREATE TABLE `log_entries` (
 --> statement-breakpoint
 CREATE INDEX `log_entries_trip_time` ON `log_entries` (`trip_id`,`time`,`id`);--> statement-breakpoint
 CREATE INDEX `log_entries_measurement` ON `log_entries` (`measurement_id`);--> statement-breakpoint
+CREATE INDEX `log_entries_trip_waves` ON `log_entries` (`trip_id`,`wave_height_m`);--> statement-breakpoint
+CREATE INDEX `log_entries_trip_wind` ON `log_entries` (`trip_id`,`wind_speed_ms`);--> statement-breakpoint
+CREATE INDEX `log_entries_trip_pressure` ON `log_entries` (`trip_id`,`pressure_hpa`);--> statement-breakpoint
 CREATE TABLE `map_camera` (
 	`id` text PRIMARY KEY NOT NULL,
 	`lat` real NOT NULL,

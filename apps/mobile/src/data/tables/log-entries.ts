@@ -41,5 +41,9 @@ export const logEntries = sqliteTable(
   (table) => [
     index('log_entries_trip_time').on(table.tripId, table.time, table.id),
     index('log_entries_measurement').on(table.measurementId),
+    // The trip page finds the extremes of its plotted readings without scanning the trip.
+    index('log_entries_trip_waves').on(table.tripId, table.waveHeightM),
+    index('log_entries_trip_wind').on(table.tripId, table.windSpeedMs),
+    index('log_entries_trip_pressure').on(table.tripId, table.pressureHpa),
   ],
 );
