@@ -8,7 +8,7 @@ interface SpectrumBand {
   varianceM2: number;
 }
 
-const BAND_COUNT = 96;
+const BAND_COUNT = 48;
 const MAX_FREQUENCY_RAD_S = 6.3;
 const MEAN_TO_PEAK_PERIOD = 0.857;
 
