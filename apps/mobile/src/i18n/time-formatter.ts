@@ -25,6 +25,10 @@ export interface TimeFormatter {
   formatTime: (timeMs: number, style: TimeStyle, utcOffsetMin?: number) => string;
   /** The same, followed by the offset: "Thu 1 Jul, 06:00 UTC+1". */
   formatZonedTime: (timeMs: number, style: TimeStyle, utcOffsetMin?: number) => string;
+  /** "Fri 15:00–19:00", with a second weekday when the range crosses midnight. */
+  formatTimeRange: (startMs: number, endMs: number) => string;
+  /** The device's offset at that instant: "UTC+1". */
+  formatOffset: (timeMs: number) => string;
   /** "5 minutes ago" */
   formatAge: (ageMs: number) => string;
   /** "2 hours" or "11 h 20 min" */
@@ -65,6 +69,14 @@ export function createTimeFormatter({
     formatTime,
     formatZonedTime: (timeMs, style, utcOffsetMin = getUtcOffsetMin(timeMs)) =>
       `${formatTime(timeMs, style, utcOffsetMin)} ${isolateLtr(formatUtcOffset(utcOffsetMin), direction)}`,
+    formatTimeRange(startMs, endMs) {
+      const start = formatTime(startMs, 'weekdayTime');
+      const isSameDay = new Date(startMs).toDateString() === new Date(endMs).toDateString();
+      return isSameDay
+        ? `${start}–${formatTime(endMs, 'time')}`
+        : `${start} – ${formatTime(endMs, 'weekdayTime')}`;
+    },
+    formatOffset: (timeMs) => isolateLtr(formatUtcOffset(getUtcOffsetMin(timeMs)), direction),
     formatAge(ageMs) {
       if (ageMs < MINUTE_MS) return t('common.age.now');
       if (ageMs < HOUR_MS) return t('common.age.minutes', { count: Math.floor(ageMs / MINUTE_MS) });

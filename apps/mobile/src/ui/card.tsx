@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { type Glyph, Icon } from './icon';
-import { Column, Row } from './layout';
+import { Column, Divider, Row } from './layout';
 import { Heading } from './text';
 import { RADIUS, SPACE, useTheme } from './theme';
 
@@ -35,6 +35,22 @@ export function Card({ title, icon, isList, style, children, ...props }: CardPro
       )}
       {children}
     </View>
+  );
+}
+
+/** A card of rows with dividers between them. With no rows it renders nothing. */
+export function ListCard({ children, ...props }: ViewProps): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
+  return (
+    <Card isList {...props}>
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
   );
 }
 

@@ -7,10 +7,7 @@ import { IconButton } from './button';
 import { BACK_GLYPHS } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
-import { MAX_CONTENT_WIDTH, SPACE, TOUCH_SIZE, useTheme } from './theme';
-
-/** The header is pinned, so its title grows less than the content and leaves room for it. */
-const MAX_TITLE_FONT_SCALE = 1.3;
+import { MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, SPACE, TOUCH_SIZE, useTheme } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -61,7 +58,7 @@ export function Screen({
             <Text
               role="heading"
               variant={onBack ? 'heading' : 'title'}
-              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             >
               {title}
             </Text>

@@ -88,6 +88,8 @@ export const DISABLED_OPACITY = 0.4;
 
 export const FONT_FAMILIES = { ltr: 'IBM Plex Sans', rtl: 'IBM Plex Sans Arabic' };
 export const MAX_FONT_SCALE = 2;
+/** Text in a pinned header or footer grows less, to leave room for the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
 
 export const TEXT_VARIANTS = {
   countdown: { fontSize: 96, lineHeight: 112, fontWeight: '600' },

@@ -1,13 +1,12 @@
 import { type Language, LANGUAGE_SETTINGS } from '@seasick/core';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { getDirection, LANGUAGE_DETAILS } from '../../i18n/languages';
 import { goBack } from '../../services/navigation';
 import { useSettings } from '../../services/preferences';
-import { Card } from '../../ui/card';
-import { Divider } from '../../ui/layout';
+import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { SaveFailedBanner } from '../../ui/save-failed-banner';
 import { Screen } from '../../ui/screen';
@@ -22,24 +21,22 @@ export function LanguageScreen(): ReactNode {
       onBack={() => goBack('/settings')}
       footer={hasSaveFailed && <SaveFailedBanner />}
     >
-      <Card isList role="radiogroup" aria-label={t('settings.language')}>
-        {LANGUAGE_SETTINGS.map((language, index) => (
-          <Fragment key={language}>
-            {index > 0 && <Divider />}
-            <ListRow
-              title={
-                language === 'system' ? (
-                  t('settings.systemLanguage')
-                ) : (
-                  <LanguageName language={language} />
-                )
-              }
-              isSelected={language === settings.language}
-              onPress={() => updateSettings({ language })}
-            />
-          </Fragment>
+      <ListCard role="radiogroup" aria-label={t('settings.language')}>
+        {LANGUAGE_SETTINGS.map((language) => (
+          <ListRow
+            key={language}
+            title={
+              language === 'system' ? (
+                t('settings.systemLanguage')
+              ) : (
+                <LanguageName language={language} />
+              )
+            }
+            isSelected={language === settings.language}
+            onPress={() => updateSettings({ language })}
+          />
         ))}
-      </Card>
+      </ListCard>
     </Screen>
   );
 }

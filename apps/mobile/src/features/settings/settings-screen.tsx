@@ -11,9 +11,8 @@ import { useTranslation } from 'react-i18next';
 
 import { LANGUAGE_DETAILS } from '../../i18n/languages';
 import { useSettings } from '../../services/preferences';
-import { Card } from '../../ui/card';
+import { Card, ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { SaveFailedBanner } from '../../ui/save-failed-banner';
 import { Screen } from '../../ui/screen';
@@ -27,7 +26,7 @@ export function SettingsScreen({ children }: { children?: ReactNode }): ReactNod
   const [settings, updateSettings, hasSaveFailed] = useSettings();
   return (
     <Screen title={t('common.tabs.settings')} footer={hasSaveFailed && <SaveFailedBanner />}>
-      <Card isList>
+      <ListCard>
         <ListRow
           icon={Languages}
           title={t('settings.language')}
@@ -38,7 +37,7 @@ export function SettingsScreen({ children }: { children?: ReactNode }): ReactNod
           }
           onPress={() => router.navigate('/settings/language')}
         />
-      </Card>
+      </ListCard>
       <Card>
         <SegmentedControl
           label={t('settings.units')}
@@ -64,19 +63,18 @@ export function SettingsScreen({ children }: { children?: ReactNode }): ReactNod
         />
       </Card>
       {children}
-      <Card isList>
+      <ListCard>
         <ListRow
           icon={DraftingCompass}
           title={t('model.title')}
           onPress={() => router.navigate('/model')}
         />
-        <Divider />
         <ListRow
           icon={Info}
           title={t('settings.about')}
           onPress={() => router.navigate('/settings/about')}
         />
-      </Card>
+      </ListCard>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useServices } from '../../../services/services';
 import type { BoatInputs } from '../../../services/use-boat-inputs';
 import { Button } from '../../../ui/button';
 import { Text } from '../../../ui/text';
+import { MAX_PINNED_FONT_SCALE } from '../../../ui/theme';
 import { useSeaForm } from '../sea-form-context';
 import { validateForm } from './validate-form';
 
@@ -38,7 +39,7 @@ export function CalculateFooter({ boatInputs }: { boatInputs: BoatInputs }): Rea
           variant="caption"
           color={validation.status === 'invalidFields' ? 'error' : 'secondary'}
           isCentered
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {t(`predict.${validation.status}`, {
             fields: validation.keys
