@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { TripInsights } from '../../../features/plan/insights/trip-insights';
 import { ResultScreen } from '../../../features/predict/result/result-screen';
 
 export default function ResultRoute(): ReactNode {
-  return <ResultScreen Insights={() => null} />;
+  return <ResultScreen Insights={TripInsights} />;
 }

@@ -1,0 +1,1 @@
+export { DepartureScreen as default } from '../../../features/plan/departure/departure-screen';

@@ -1,0 +1,1 @@
+export { PassageScreen as default } from '../../../features/plan/passage/passage-screen';

@@ -1,0 +1,1 @@
+export { PassagesScreen as default } from '../../../features/plan/passage/passages-screen';

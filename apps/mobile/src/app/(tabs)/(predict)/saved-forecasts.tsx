@@ -1,0 +1,1 @@
+export { SavedForecastsScreen as default } from '../../../features/plan/spot/saved-forecasts-screen';

@@ -1,0 +1,1 @@
+export { RouteEditorScreen as default } from '../features/plan/route-editor/route-editor-screen';
