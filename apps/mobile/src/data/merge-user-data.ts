@@ -7,6 +7,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { type Database, SINGLETON_ID } from './database';
 import { toLogEntryRow } from './log-entry-row';
 import { toPredictionRow } from './prediction-row';
+import { MAX_RECENT_SPOTS } from './recent-spot-repository';
 import { boatProfiles } from './tables/boat-profiles';
 import { logEntries } from './tables/log-entries';
 import { measurements } from './tables/measurements';
@@ -78,6 +79,6 @@ function buildRecentSpotInserts(
     database.run(sql`
       INSERT OR IGNORE INTO ${recentSpots} (rowid, lat, lon, place_name, country, used_at)
       SELECT coalesce(min(rowid), 1) - 1, ${lat}, ${lon}, ${placeName}, ${country}, ${usedAt}
-      FROM ${recentSpots}`),
+      FROM ${recentSpots} HAVING count(*) < ${MAX_RECENT_SPOTS}`),
   );
 }

@@ -1,0 +1,18 @@
+import { escapeCellText } from '@seasick/core/export';
+import type { CellObject } from 'xlsx';
+
+/** SheetJS writes no cell for undefined, so spreadsheet functions skip it. */
+export type Cell = CellObject | undefined;
+
+/** A string cell is never evaluated, even when it starts with "=". */
+export function createTextCell(text: string | null | undefined): Cell {
+  return text ? { t: 's', v: escapeCellText(text) } : undefined;
+}
+
+export function createNumberCell(value: number, numberFormat: string): Cell {
+  return { t: 'n', v: value, z: numberFormat };
+}
+
+export function createLinkCell(url: string | null): Cell {
+  return url === null ? undefined : { t: 's', v: escapeCellText(url), l: { Target: url } };
+}
