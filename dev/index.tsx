@@ -9,6 +9,7 @@ import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 
 import { openDatabase } from './browser/database';
+import { DateTimeInput } from './browser/date-time-input';
 import { fileService } from './browser/files';
 import { registerFonts } from './browser/fonts';
 import { locationSource } from './browser/location';
@@ -29,6 +30,7 @@ const services: Services = {
   locationSource,
   getDeviceLocale,
   setSystemAppearance,
+  DateTimeInput,
   getNowMs: () => Date.now(),
   createId: () => crypto.randomUUID(),
   reportError: console.error,

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { openDatabase } from './src/device/database';
+import { DateTimeInput } from './src/device/date-time-input';
 import { fileService } from './src/device/files';
 import { createForecastApi } from './src/device/forecast-api';
 import { getDeviceLocale } from './src/device/locale';
@@ -23,6 +24,7 @@ const services: Services = {
   locationSource,
   getDeviceLocale,
   setSystemAppearance,
+  DateTimeInput,
   getNowMs: () => Date.now(),
   createId: randomUUID,
   reportError: console.error,

@@ -1,7 +1,8 @@
 import type { Language, Settings } from '@seasick/core';
-import { createContext } from 'react';
+import { type ComponentType, createContext } from 'react';
 
 import type { SqlConnection } from '../data/sql-connection';
+import type { DateTimeInputProps } from './date-time-input';
 import type { FileService } from './files';
 import type { OutlookSource, WeatherSource } from './forecasts';
 import type { LocationSource } from './location';
@@ -32,6 +33,7 @@ export interface Services {
   locationSource: LocationSource;
   getDeviceLocale: () => DeviceLocale;
   setSystemAppearance: (appearance: SystemAppearance) => void;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
   getNowMs: () => number;
   createId: () => string;
   reportError: (error: unknown) => void;
