@@ -11,14 +11,18 @@ import { enableScreens } from 'react-native-screens';
 import { openDatabase } from './browser/database';
 import { DateTimeInput } from './browser/date-time-input';
 import { fileService } from './browser/files';
+import { DevControl } from './browser/dev-control/dev-control';
 import { registerFonts } from './browser/fonts';
+import { createForecastSwitch } from './browser/forecast-switch';
 import { locationSource } from './browser/location';
 import { openMapDatabase, preloadMapDatabase } from './browser/map-database';
+import { motionMeter } from './browser/motion/motion-meter';
 import { setSystemAppearance } from './browser/system-appearance';
 
+const forecastSwitch = createForecastSwitch(fetch);
 const forecastApi = createForecastApi({
   baseUrl: process.env.EXPO_PUBLIC_API_URL ?? window.location.origin,
-  fetch,
+  fetch: forecastSwitch.fetch,
 });
 
 const services: Services = {
@@ -28,6 +32,7 @@ const services: Services = {
   weatherSource: forecastApi,
   outlookSource: forecastApi,
   locationSource,
+  motionMeter,
   getDeviceLocale,
   setSystemAppearance,
   DateTimeInput,
@@ -39,4 +44,9 @@ const services: Services = {
 // Hides inactive tabs, as phones do by default.
 enableScreens();
 registerFonts();
-registerRootComponent(() => <App services={services} onReady={preloadMapDatabase} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} onReady={preloadMapDatabase} />
+    <DevControl sensor={motionMeter.sensor} forecastSwitch={forecastSwitch} />
+  </>
+));

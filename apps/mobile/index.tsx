@@ -9,6 +9,7 @@ import { createForecastApi } from './src/device/forecast-api';
 import { getDeviceLocale } from './src/device/locale';
 import { locationSource } from './src/device/location';
 import { openMapDatabase } from './src/device/map-database';
+import { motionMeter } from './src/device/motion-meter';
 import { setSystemAppearance } from './src/device/system-appearance';
 import type { Services } from './src/services/services';
 import { App } from './src/shell/app';
@@ -22,6 +23,7 @@ const services: Services = {
   weatherSource: forecastApi,
   outlookSource: forecastApi,
   locationSource,
+  motionMeter,
   getDeviceLocale,
   setSystemAppearance,
   DateTimeInput,

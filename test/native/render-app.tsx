@@ -4,6 +4,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { ForecastError } from '../../apps/mobile/src/services/forecasts';
 import { App } from '../../apps/mobile/src/shell/app';
+import { motionMeter } from '../../dev/browser/motion/motion-meter';
 import { openSqlite } from '../support/sqlite';
 
 const rejectAsOffline = () => Promise.reject(new ForecastError('offline'));
@@ -14,6 +15,7 @@ export async function renderApp(serviceOverrides = {}) {
     openDatabase: () => openSqlite(),
     weatherSource: { getForecast: rejectAsOffline },
     outlookSource: { getOutlook: rejectAsOffline },
+    motionMeter,
     getDeviceLocale: () => ({
       languageTags: ['en-GB'],
       usesMetricSystem: true,

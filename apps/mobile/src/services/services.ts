@@ -7,6 +7,7 @@ import type { FileService } from './files';
 import type { OutlookSource, WeatherSource } from './forecasts';
 import type { LocationSource } from './location';
 import type { OpenMapDatabase } from './map-database';
+import type { MotionMeterDevice } from './motion-meter';
 import { useRequiredContext } from './use-required-context';
 
 export interface DeviceLocale {
@@ -31,6 +32,7 @@ export interface Services {
   weatherSource: WeatherSource;
   outlookSource: OutlookSource;
   locationSource: LocationSource;
+  motionMeter: MotionMeterDevice;
   getDeviceLocale: () => DeviceLocale;
   setSystemAppearance: (appearance: SystemAppearance) => void;
   DateTimeInput: ComponentType<DateTimeInputProps>;
