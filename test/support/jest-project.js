@@ -24,7 +24,10 @@ const UNTRANSPILED_PACKAGES = [
 function createProject(directory, platform) {
   const babelOptions = {
     presets: ['babel-preset-expo'],
-    plugins: [require.resolve('./require-context-plugin')],
+    plugins: [
+      require.resolve('./require-context-plugin'),
+      '@babel/plugin-transform-dynamic-import',
+    ],
     caller: { name: 'metro', bundler: 'metro', platform },
   };
   return {
