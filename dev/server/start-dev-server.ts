@@ -37,7 +37,7 @@ export async function startDevServer({
     host: 'localhost',
     port: Number(process.env.PORT || DEFAULT_PORT),
   });
-  console.log(`Forecast server at ${url}, with weather data by ${provider.credit.name}`);
+  console.log(`Listening on port ${new URL(url).port}. Weather data by ${provider.credit.name}.`);
 }
 
 async function resolveDatabaseUrl(): Promise<string> {

@@ -1,13 +1,5 @@
-import compress from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
-import { HOUR_MS, MINUTE_MS } from '@seasick/core';
-import Fastify, { LogController, type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { HOUR_MS } from '@seasick/core';
+import type { FastifyInstance } from 'fastify';
 import { Registry } from 'prom-client';
 
 import { openDatabase } from './database/database';
@@ -16,25 +8,19 @@ import { MAX_AGE_MS } from './forecast/cache-policy';
 import { createForecastService } from './forecast/forecast-service';
 import { addMemoryCache } from './forecast/memory-cache';
 import { createSeriesLoader } from './forecast/series-loader';
-import { handleError, handleNotFound } from './http/error-handlers';
 import { registerForecastRoutes } from './http/forecast-routes';
+import { createHttpServer, type HttpServerOptions } from './http/http-server';
 import { registerServiceRoutes } from './http/service-routes';
-import { LOG_SERIALIZERS } from './logging';
 import { registerMetrics } from './metrics';
 import type { WeatherProvider } from './provider/provider';
 import { createProviderClient } from './provider/provider-client';
 
 const CLEANUP_INTERVAL_MS = HOUR_MS;
-const REQUEST_TIMEOUT_MS = 30_000;
 
-export interface ServerDependencies {
+interface ServerDependencies extends HttpServerOptions {
   provider: WeatherProvider;
   databaseUrl: string;
   migrationsDirectory: string;
-  rateLimitPerMinute: number;
-  /** The addresses and ranges whose X-Forwarded-For header is trusted. */
-  trustedProxies: string[];
-  logger: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
   metricsRegistry?: Registry;
   /** Returns the time in Unix milliseconds. */
   now?: () => number;
@@ -56,28 +42,6 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   const loadSeries = addMemoryCache(loadSharedSeries, { now, metrics });
   registerForecastRoutes(app, createForecastService(loadSeries, provider.credit), now);
   registerServiceRoutes(app, database);
-  return app;
-}
-
-async function createHttpServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const app = Fastify({
-    logger: { ...dependencies.logger, serializers: LOG_SERIALIZERS },
-    // Without a query or an address, an access log would say no more than the metrics do.
-    logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: dependencies.trustedProxies,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: handleError,
-  });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(handleError);
-  app.setNotFoundHandler(handleNotFound);
-  await app.register(rateLimit, { max: dependencies.rateLimitPerMinute, timeWindow: MINUTE_MS });
-  await app.register(compress, { globalDecompression: false });
-  await app.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Forecast API', version: '1.0.0' } },
-    transform: jsonSchemaTransform,
-  });
   return app;
 }
 

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyRequest } from 'fastify';
 
 type SerializedError = {
   type: string;
@@ -34,3 +34,19 @@ function serializeRequest(request: FastifyRequest): { method: string; route?: st
 }
 
 export const LOG_SERIALIZERS = { err: serializeError, req: serializeRequest };
+
+/** Removes or rewrites each of Fastify's own log lines that quotes the URL. */
+export class RedactingLogController extends LogController {
+  constructor() {
+    // Without a query or an address, an access log would say no more than the metrics do.
+    super({ disableRequestLogging: true });
+  }
+
+  override replyAlreadySent(error: Error, request: FastifyRequest): void {
+    request.log.warn({ err: error, req: request }, 'Reply was already sent');
+  }
+
+  override headersAlreadySent(error: Error, request: FastifyRequest): void {
+    request.log.warn({ err: error, req: request }, 'Headers were already sent');
+  }
+}

@@ -40,7 +40,8 @@ closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ signal, e
 });
 
 if (settings.metricsPort !== undefined) {
-  await metricsServer.listen({ host: settings.host, port: settings.metricsPort });
+  const address = await metricsServer.listen({ host: settings.host, port: settings.metricsPort });
+  server.log.info(`Serving metrics on port ${new URL(address).port}`);
 }
 await server.listen({
   host: settings.host,

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { isConnectionString } from './database/connection-config';
 import type { OpenMeteoOptions } from './provider/open-meteo';
 import { CUSTOMER_ORIGINS, FREE_ORIGINS } from './provider/open-meteo-endpoints';
 
 /** Fastify's names for the ranges that cannot be reached from the internet. */
 const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];
 const FREE_HOSTNAMES = Object.values(FREE_ORIGINS).map((origin) => new URL(origin).hostname);
 
 const portSchema = z.coerce.number({ error: 'must be a port number' }).int().min(0).max(65_535);
@@ -26,7 +28,7 @@ const proxySchema = z.union([z.enum(PRIVATE_RANGES), z.ipv4(), z.ipv6(), z.cidrv
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string({ error: 'must be set to an address such as postgresql://user:password@host/database' })
-    .regex(/^postgres(ql)?:\/\//),
+    .refine(isConnectionString, 'must be a valid postgresql:// URL, with its password URL-encoded'),
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(8787),
   METRICS_PORT: portSchema.optional(),
@@ -46,7 +48,7 @@ const environmentSchema = z.object({
     .transform((text) => (text === 'none' ? [] : text.split(/\s*,\s*/)))
     .pipe(z.array(proxySchema))
     .default(PRIVATE_RANGES),
-  LOG_LEVEL: z.enum(['trace', 'debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 type Environment = z.infer<typeof environmentSchema>;
 

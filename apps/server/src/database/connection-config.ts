@@ -14,6 +14,16 @@ export function createConnectionConfig(databaseUrl: string, queryTimeoutMs: numb
   };
 }
 
+export function isConnectionString(text: string): boolean {
+  try {
+    // The constructor parses the string without connecting.
+    new Client(text);
+    return /^postgres(ql)?:\/\//.test(text);
+  } catch {
+    return false;
+  }
+}
+
 /** psql defaults to the operating system's user. pg reads $USER, which a service may not have. */
 function addDefaultUser(databaseUrl: string): string {
   if (new Client(databaseUrl).user) return databaseUrl;

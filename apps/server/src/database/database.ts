@@ -52,9 +52,13 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
 
   async function checkHealth(): Promise<void> {
     try {
-      if (status === 'up') await pool.query('SELECT 1');
-      // The database may have been down since the start, or have come back empty.
-      else await runMigrations(databaseUrl, migrationsDirectory).then(() => setStatus('up'));
+      if (status === 'up') {
+        await pool.query('SELECT 1');
+      } else {
+        // The database may have been down since the start, or have come back empty.
+        await runMigrations(databaseUrl, migrationsDirectory);
+        setStatus('up');
+      }
     } catch (error) {
       setStatus('down', error);
     }

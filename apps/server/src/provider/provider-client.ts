@@ -8,7 +8,7 @@ import { ProviderError, type WeatherProvider } from './provider';
 
 /** Four calls in all. Open-Meteo's strictest plan answers 429 above five. */
 const CONCURRENCY_PER_PART = 2;
-const QUEUE_TIMEOUT_MS = 4_000;
+const QUEUE_TIMEOUT_MS = 8_000;
 const CALL_TIMEOUT_MS = 4_000;
 
 /** The longest that `ProviderClient.fetchSeries` takes. */
@@ -41,6 +41,7 @@ function createPartClient(
 ): ProviderClient {
   const enqueueCall = pLimit(CONCURRENCY_PER_PART);
   const breaker = createCircuitBreaker(now);
+  let lastTimeoutAtMs = -Infinity;
 
   async function callProvider(key: SeriesKey): Promise<Series> {
     const signal = AbortSignal.timeout(CALL_TIMEOUT_MS);
@@ -51,6 +52,7 @@ function createPartClient(
       return series;
     } catch (cause) {
       const error = toProviderError(cause, signal);
+      if (error.code === 'timeout') lastTimeoutAtMs = performance.now();
       breaker.recordFailure(error.retryAfterMs);
       metrics.providerCalls.inc({ part, outcome: error.code });
       log.error({ err: error, part }, 'Provider call failed');
@@ -60,11 +62,14 @@ function createPartClient(
 
   return {
     fetchSeries(key) {
-      const queueDeadlineMs = performance.now() + QUEUE_TIMEOUT_MS;
+      const queuedAtMs = performance.now();
       return enqueueCall(() => {
         const retryAfterMs = breaker.getRemainingOpenMs();
         if (retryAfterMs > 0) throw new ProviderError('circuit_open', { retryAfterMs });
-        if (performance.now() > queueDeadlineMs) throw new ProviderError('queue_timeout');
+        // A call that queued behind a timeout fails with it, so that timeouts do not add up.
+        if (queuedAtMs < lastTimeoutAtMs || performance.now() - queuedAtMs > QUEUE_TIMEOUT_MS) {
+          throw new ProviderError('queue_timeout');
+        }
         return callProvider(key);
       });
     },
