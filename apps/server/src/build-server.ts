@@ -6,7 +6,7 @@ import { openDatabase } from './database/database';
 import { createSeriesStore, type SeriesStore } from './database/series-store';
 import { MAX_AGE_MS } from './forecast/cache-policy';
 import { createForecastService } from './forecast/forecast-service';
-import { addMemoryCache } from './forecast/memory-cache';
+import { createMemoryCache } from './forecast/memory-cache';
 import { createSeriesLoader } from './forecast/series-loader';
 import { registerForecastRoutes } from './http/forecast-routes';
 import { createHttpServer, type HttpServerOptions } from './http/http-server';
@@ -38,9 +38,9 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   await scheduleCleanup(app, store, now);
 
   const providerClient = createProviderClient({ provider, now, log, metrics });
-  const loadSharedSeries = createSeriesLoader({ store, providerClient, now });
-  const loadSeries = addMemoryCache(loadSharedSeries, { now, metrics });
-  registerForecastRoutes(app, createForecastService(loadSeries, provider.credit), now);
+  const loadSeries = createSeriesLoader({ store, providerClient, now });
+  const cache = createMemoryCache({ loadSeries, now, metrics });
+  registerForecastRoutes(app, createForecastService(cache, provider.credit), now);
   registerServiceRoutes(app, database);
   return app;
 }

@@ -6,17 +6,19 @@ import {
   roundPosition,
   WEATHER_KEYS,
   type Position,
-  type WeatherKey,
 } from '@seasick/core';
 import type { Credit, Forecast, ForecastHour, Outlook } from '@seasick/core/api';
+import { LRUCache } from 'lru-cache';
 
-import { FORECAST_PARTS, type CachedSeries, type ForecastPart } from './series';
-import type { SeriesLoader } from './series-loader';
+import type { MemoryCache } from './memory-cache';
+import { copyHourValues, type PackedSeries } from './packed-series';
+import { FORECAST_PARTS, type ForecastPart } from './series';
 
 const OUTLOOK_HOUR_COUNT = (HORIZON_PAST_MS + HORIZON_FUTURE_MS) / HOUR_MS + 1;
+const EMPTY_HOUR = Object.fromEntries([['time', ''], ...WEATHER_KEYS.map((key) => [key, null])]) as ForecastHour;
 
 /** Null for a part that is unavailable. At least one part is present. */
-type SpotSeries = Record<ForecastPart, CachedSeries | null>;
+type SpotSeries = Record<ForecastPart, PackedSeries | null>;
 
 /** Both methods reject with a `ProviderError` when neither part is available. */
 export interface ForecastService {
@@ -24,15 +26,15 @@ export interface ForecastService {
   getOutlook(position: Position, nowMs: number): Promise<Outlook>;
 }
 
-export function createForecastService(loadSeries: SeriesLoader, credit: Credit): ForecastService {
+export function createForecastService(cache: MemoryCache, credit: Credit): ForecastService {
   async function loadSpot(exactPosition: Position): Promise<SpotSeries> {
     const position = roundPosition(exactPosition);
     const [marine, atmosphere] = await Promise.all([
-      loadSeries({ part: 'marine', position }),
-      loadSeries({ part: 'atmosphere', position }),
+      cache.getSeries({ part: 'marine', position }),
+      cache.getSeries({ part: 'atmosphere', position }),
     ]);
-    if (!marine.cached && !atmosphere.cached) throw marine.error;
-    return { marine: marine.cached, atmosphere: atmosphere.cached };
+    if (!marine.series && !atmosphere.series) throw marine.error;
+    return { marine: marine.series, atmosphere: atmosphere.series };
   }
 
   return {
@@ -53,17 +55,10 @@ export function createForecastService(loadSeries: SeriesLoader, credit: Credit):
 }
 
 function readHour({ marine, atmosphere }: SpotSeries, hourMs: number): ForecastHour {
-  const hour = { time: formatTime(hourMs) } as ForecastHour;
-  for (const key of WEATHER_KEYS) {
-    hour[key] = readValue(marine, key, hourMs) ?? readValue(atmosphere, key, hourMs);
-  }
+  const hour = { ...EMPTY_HOUR, time: formatTime(hourMs) };
+  if (marine) copyHourValues(marine, hourMs, hour);
+  if (atmosphere) copyHourValues(atmosphere, hourMs, hour);
   return hour;
-}
-
-function readValue(cached: CachedSeries | null, key: WeatherKey, hourMs: number): number | null {
-  if (!cached) return null;
-  const { columns, startMs } = cached.series;
-  return columns[key]?.[(hourMs - startMs) / HOUR_MS] ?? null;
 }
 
 function getProvenance(spot: SpotSeries, credit: Credit): Omit<Outlook, 'hours'> {
@@ -74,12 +69,18 @@ function getProvenance(spot: SpotSeries, credit: Credit): Omit<Outlook, 'hours'>
   return {
     credit,
     fetchedAt: formatTime(oldestFetchMs),
-    waveCell: spot.marine?.series.waveCell ?? null,
+    waveCell: spot.marine?.waveCell ?? null,
     unavailable: FORECAST_PARTS.filter((part) => !spot[part]),
   };
 }
 
+// `toISOString` is the slowest step of a cached response, and the same times keep recurring.
+const formattedTimes = new LRUCache<number, string>({
+  max: 4_096,
+  memoMethod: (timeMs) => `${new Date(timeMs).toISOString().slice(0, 19)}Z`,
+});
+
 /** ISO 8601 in UTC, to the second: 2025-06-01T14:00:00Z. */
 function formatTime(timeMs: number): string {
-  return `${new Date(timeMs).toISOString().slice(0, 19)}Z`;
+  return formattedTimes.memo(timeMs);
 }

@@ -1,51 +1,62 @@
 import { LRUCache } from 'lru-cache';
 
 import type { Metrics } from '../metrics';
+import type { ProviderError } from '../provider/provider';
 import { isFresh, isServable } from './cache-policy';
-import { FORECAST_PARTS, type CachedSeries, type SeriesKey } from './series';
-import type { SeriesLoader, SeriesResult } from './series-loader';
+import { packSeries, type PackedSeries } from './packed-series';
+import { FORECAST_PARTS, type SeriesKey } from './series';
+import type { SeriesLoader } from './series-loader';
 
+/** A spot takes 25 kB. */
 const MAX_SPOT_COUNT = 1_500;
 
+interface CacheResult {
+  /** Fresh unless `error` is set. Null when no series is recent enough to serve. */
+  series: PackedSeries | null;
+  error?: ProviderError;
+}
+
+export interface MemoryCache {
+  getSeries(key: SeriesKey): Promise<CacheResult>;
+}
+
 interface MemoryCacheOptions {
+  loadSeries: SeriesLoader;
   now: () => number;
   metrics: Metrics;
 }
 
-/**
- * Puts a bounded cache in front of `loadSeries`. Concurrent requests for a key share one load. When
- * a refresh fails, the result holds the newest series that is not too old to serve.
- */
-export function addMemoryCache(
-  loadSeries: SeriesLoader,
-  { now, metrics }: MemoryCacheOptions,
-): SeriesLoader {
-  const cache = new LRUCache<string, CachedSeries>({ max: MAX_SPOT_COUNT * FORECAST_PARTS.length });
-  const pendingLoads = new Map<string, Promise<SeriesResult>>();
+/** A bounded cache in front of `loadSeries`. Concurrent requests for a key share one load. */
+export function createMemoryCache({ loadSeries, now, metrics }: MemoryCacheOptions): MemoryCache {
+  const cache = new LRUCache<string, PackedSeries>({ max: MAX_SPOT_COUNT * FORECAST_PARTS.length });
+  const pendingLoads = new Map<string, Promise<CacheResult>>();
 
-  async function loadIntoCache(cacheKey: string, key: SeriesKey): Promise<SeriesResult> {
+  async function loadIntoCache(cacheKey: string, key: SeriesKey): Promise<CacheResult> {
     metrics.memoryCacheMisses.inc();
     const { cached: loaded, error } = await loadSeries(key);
+    let newest = cache.get(cacheKey);
     // Memory is ahead of PostgreSQL for a series that was fetched during a database outage.
-    const [newest = null] = [loaded, cache.get(cacheKey)]
-      .filter((cached) => cached !== null && cached !== undefined)
-      .filter((cached) => isServable(cached, now()))
-      .sort((a, b) => b.fetchedAtMs - a.fetchedAtMs);
-    if (newest) cache.set(cacheKey, newest);
-    if (error) metrics.refreshFailures.inc({ code: error.code, served: newest ? 'stale' : 'none' });
-    return { cached: newest, error };
+    if (loaded && (!newest || loaded.fetchedAtMs > newest.fetchedAtMs)) {
+      newest = packSeries(loaded);
+      cache.set(cacheKey, newest);
+    }
+    const series = newest && isServable(newest.fetchedAtMs, now()) ? newest : null;
+    if (error) metrics.refreshFailures.inc({ code: error.code, served: series ? 'stale' : 'none' });
+    return { series, error };
   }
 
-  return async (key) => {
-    const cacheKey = `${key.part} ${key.position.lat} ${key.position.lon}`;
-    const cached = cache.get(cacheKey);
-    if (cached && isFresh(cached, now())) return { cached };
+  return {
+    async getSeries(key) {
+      const cacheKey = `${key.part} ${key.position.lat} ${key.position.lon}`;
+      const series = cache.get(cacheKey);
+      if (series && isFresh(series.fetchedAtMs, now())) return { series };
 
-    let pendingLoad = pendingLoads.get(cacheKey);
-    if (!pendingLoad) {
-      pendingLoad = loadIntoCache(cacheKey, key).finally(() => pendingLoads.delete(cacheKey));
-      pendingLoads.set(cacheKey, pendingLoad);
-    }
-    return pendingLoad;
+      let pendingLoad = pendingLoads.get(cacheKey);
+      if (!pendingLoad) {
+        pendingLoad = loadIntoCache(cacheKey, key).finally(() => pendingLoads.delete(cacheKey));
+        pendingLoads.set(cacheKey, pendingLoad);
+      }
+      return pendingLoad;
+    },
   };
 }

@@ -9,7 +9,7 @@ import type { CachedSeries, SeriesKey } from './series';
 const LEASE_DURATION_MS = MAX_FETCH_DURATION_MS + 2_000;
 const LEASE_POLL_INTERVAL_MS = 100;
 
-export interface SeriesResult {
+interface SeriesResult {
   /** Fresh unless `error` is set. */
   cached: CachedSeries | null;
   /** Why the series could not be refreshed. */
@@ -57,7 +57,7 @@ export function createSeriesLoader({
 
   return async function loadSeries(key): Promise<SeriesResult> {
     const row = await store.readRow(key);
-    if (row?.cached && isFresh(row.cached, now())) return { cached: row.cached };
+    if (row?.cached && isFresh(row.cached.fetchedAtMs, now())) return { cached: row.cached };
 
     const leaseOptions = { staleAtMs: now() - REFRESH_AGE_MS, durationMs: LEASE_DURATION_MS };
     if (await store.acquireLease(key, leaseOptions)) return refreshSeries(key, row);
@@ -67,7 +67,7 @@ export function createSeriesLoader({
     if (finalRow?.leaseStatus !== 'released') return loadSeries(key);
 
     const { cached } = finalRow;
-    if (cached && isFresh(cached, now())) return { cached };
+    if (cached && isFresh(cached.fetchedAtMs, now())) return { cached };
     return { cached, error: new ProviderError('failed_on_other_replica') };
   };
 }

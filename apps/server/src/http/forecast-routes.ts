@@ -9,6 +9,7 @@ import {
 } from '@seasick/core/api';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import type { ForecastService } from '../forecast/forecast-service';
 
@@ -34,7 +35,7 @@ export function registerForecastRoutes(
       compress: false,
       schema: {
         summary: 'Waves and weather at a position, for the hour nearest to `time`',
-        querystring: forecastQuerySchema,
+        querystring: z.compile(forecastQuerySchema),
         response: { 200: forecastSchema, ...ERROR_RESPONSES },
       },
     },
@@ -53,7 +54,7 @@ export function registerForecastRoutes(
     {
       schema: {
         summary: 'Waves and weather at a position, hourly from 24 hours ago to 7 days ahead',
-        querystring: outlookQuerySchema,
+        querystring: z.compile(outlookQuerySchema),
         response: { 200: outlookSchema, ...ERROR_RESPONSES },
       },
     },

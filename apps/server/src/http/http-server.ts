@@ -5,7 +5,6 @@ import { MINUTE_MS } from '@seasick/core';
 import Fastify, { type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 
@@ -30,7 +29,8 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // Responses are checked against their schemas at compile time, and not again on each request.
+  app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleNotFound);
   app.addHook('preClose', async () => {
