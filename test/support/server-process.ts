@@ -2,13 +2,17 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
+import serverPackage from '../../apps/server/package.json';
+
 const SERVER_ENTRY = path.join(__dirname, '../../apps/server/src/main.ts');
+/** The heap limits that production runs with. */
+const HEAP_FLAGS = serverPackage.scripts.start.match(/--max-\S+/g) ?? [];
 
 /** Runs a TypeScript server in a child process, on an ephemeral loopback port. */
 export function spawnServer(settings: Record<string, string>, entryPath = SERVER_ENTRY) {
   // Only pg's own variables are inherited, so that a developer's API key never reaches a test.
   const pgVariables = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, [...HEAP_FLAGS, '--import', 'tsx', entryPath], {
     env: {
       ...Object.fromEntries(pgVariables),
       NODE_ENV: 'production',

@@ -15,7 +15,10 @@ import { copyHourValues, type PackedSeries } from './packed-series';
 import { FORECAST_PARTS, type ForecastPart } from './series';
 
 const OUTLOOK_HOUR_COUNT = (HORIZON_PAST_MS + HORIZON_FUTURE_MS) / HOUR_MS + 1;
-const EMPTY_HOUR = Object.fromEntries([['time', ''], ...WEATHER_KEYS.map((key) => [key, null])]) as ForecastHour;
+const EMPTY_HOUR = Object.fromEntries([
+  ['time', ''],
+  ...WEATHER_KEYS.map((key) => [key, null]),
+]) as ForecastHour;
 
 /** Null for a part that is unavailable. At least one part is present. */
 type SpotSeries = Record<ForecastPart, PackedSeries | null>;

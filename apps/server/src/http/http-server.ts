@@ -3,10 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { MINUTE_MS } from '@seasick/core';
 import Fastify, { type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
-import {
-  jsonSchemaTransform,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { LOG_SERIALIZERS, RedactingLogController } from '../logging';
 import { handleError, handleNotFound } from './error-handlers';
