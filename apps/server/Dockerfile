@@ -15,5 +15,5 @@ COPY apps/server/migrations apps/server/migrations
 USER node
 WORKDIR /app/apps/server
 EXPOSE 8787
-# The package's start script, run without npm so that SIGTERM reaches the server.
+# The package's start script, without the memory cost of an npm process.
 CMD ["node", "--max-old-space-size=512", "--max-semi-space-size=16", "--import", "tsx", "src/main.ts"]

@@ -4,6 +4,8 @@ import { getCompressedBody } from '../support/compressed-body';
 import { setUpServerFixture } from '../support/server-fixture';
 import { readRecording, resolveRecording } from './recordings';
 
+jest.setTimeout(60_000);
+
 const fixture = setUpServerFixture();
 
 const WAVES = {

@@ -37,3 +37,16 @@ test('on SIGTERM, completes a pending keep-alive request and exits with 0', asyn
   expect(response.statusCode).toBe(200);
   expect(await server.exitCode).toBe(0);
 });
+
+test('a repeated SIGTERM does not interrupt the shutdown', async () => {
+  fixture.provider.setBothHandlers(respondAfterDelay(1000));
+  const server = fixture.spawnServer();
+  const pendingResponse = createApiClient(await server.waitForUrl()).getForecast();
+  await waitUntil(() => fixture.provider.calls.length === 2);
+
+  server.stop('SIGTERM');
+  await waitUntil(() => server.getOutput().includes('Shutting down'));
+  server.stop('SIGTERM');
+
+  expect((await pendingResponse).status).toBe(200);
+});

@@ -1,14 +1,12 @@
 import path from 'node:path';
 
-import closeWithGrace from 'close-with-grace';
 import { Registry } from 'prom-client';
 
 import { buildServer } from './build-server';
 import { buildMetricsServer } from './metrics';
 import { createOpenMeteoProvider } from './provider/open-meteo';
 import { parseSettings, SettingsError, type Settings } from './settings';
-
-const SHUTDOWN_TIMEOUT_MS = 15_000;
+import { registerShutdownHandlers } from './shutdown';
 
 function readSettingsOrExit(): Settings {
   try {
@@ -32,12 +30,8 @@ const server = await buildServer({
   logger: { level: settings.logLevel },
   metricsRegistry,
 });
-
-closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ signal, err }) => {
-  if (err) server.log.fatal({ err }, 'Shutting down after an uncaught error');
-  else server.log.info({ signal }, 'Shutting down');
-  await Promise.all([server.close(), metricsServer.close()]);
-});
+server.addHook('onClose', () => metricsServer.close());
+registerShutdownHandlers(server);
 
 if (settings.metricsPort !== undefined) {
   const address = await metricsServer.listen({ host: settings.host, port: settings.metricsPort });
