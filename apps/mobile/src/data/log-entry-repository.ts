@@ -1,5 +1,5 @@
 import type { LogEntry, Trip } from '@seasick/core/logbook';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { fromLogEntryRow, toLogEntryRow } from './log-entry-row';
@@ -9,25 +9,34 @@ import { trips } from './tables/trips';
 /** The sort key of an entry within its trip. */
 export type LogEntryCursor = Pick<LogEntry, 'time' | 'id'>;
 
+interface PageRequest {
+  /** The last entry of the previous page, or null for the first page. */
+  after: LogEntryCursor | null;
+  limit: number;
+  isNewestFirst?: boolean;
+}
+
 export async function findLogEntry(database: Database, id: string): Promise<LogEntry | null> {
   const row = await database.select().from(logEntries).where(eq(logEntries.id, id)).get();
   return row ? fromLogEntryRow(row) : null;
 }
 
-/** One page in time order. `after` is the previous page's last entry, or null for the first page. */
+/** One page in time order. */
 export async function listLogEntries(
   database: Database,
   tripId: string,
-  { after, limit }: { after: LogEntryCursor | null; limit: number },
+  { after, limit, isNewestFirst }: PageRequest,
 ): Promise<LogEntry[]> {
+  const order = isNewestFirst ? desc : asc;
+  const compare = isNewestFirst ? lt : gt;
   const isAfterCursor = after
-    ? sql`(${logEntries.time}, ${logEntries.id}) > (${after.time}, ${after.id})`
+    ? compare(sql`(${logEntries.time}, ${logEntries.id})`, sql`(${after.time}, ${after.id})`)
     : undefined;
   const rows = await database
     .select()
     .from(logEntries)
     .where(and(eq(logEntries.tripId, tripId), isAfterCursor))
-    .orderBy(logEntries.time, logEntries.id)
+    .orderBy(order(logEntries.time), order(logEntries.id))
     .limit(limit);
   return rows.map(fromLogEntryRow);
 }

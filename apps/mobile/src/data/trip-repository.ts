@@ -1,12 +1,10 @@
-import type { LogEntry, Trip } from '@seasick/core/logbook';
+import type { EntryTime, Trip } from '@seasick/core/logbook';
 import { asc, desc, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
 import { logEntries } from './tables/log-entries';
 import { trips } from './tables/trips';
-
-type EntryTime = Pick<LogEntry, 'time' | 'utcOffsetMin'>;
 
 export interface TripSummary extends Trip {
   entryCount: number;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../../shell/not-found-screen';
+export { TripsScreen as default } from '../../../features/logbook/trips/trips-screen';

@@ -1,0 +1,1 @@
+export { AddToTripScreen as default } from '../features/logbook/trips/add-to-trip-screen';
