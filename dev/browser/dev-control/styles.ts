@@ -24,7 +24,7 @@ export const styles = {
   },
   // These two fit in the margin above a screen's title.
   tab: { ...TAB, font: 'bold 9px/10px sans-serif' },
-  playingTab: { ...TAB, font: 'bold 12px/16px sans-serif' },
+  playingTab: { ...TAB, font: 'bold 11px/12px sans-serif' },
   panel: {
     ...SURFACE,
     display: 'grid',

@@ -6,6 +6,8 @@ export interface MeasurementAdvice {
   linksToRelief: boolean;
   /** Set when the waves do not explain the sickness, since exhaust poisoning feels the same. */
   warnsOfCarbonMonoxide: boolean;
+  /** Set for the one storm cell whose own text names no precautions. */
+  addsStormPrecautions: boolean;
 }
 
 export function getMeasurementAdvice({
@@ -18,5 +20,6 @@ export function getMeasurementAdvice({
     key: `${seaState}.${feeling}`,
     linksToRelief: feeling === 'nauseous' || feeling === 'sick',
     warnsOfCarbonMonoxide: feeling === 'sick' && (isMotionMild || isMostlyVibration),
+    addsStormPrecautions: seaState === 'storm' && feeling === 'fine',
   };
 }

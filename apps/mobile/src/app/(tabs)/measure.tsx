@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../shell/not-found-screen';
+export { MeasureScreen as default } from '../../features/measure/measure-screen';

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Column } from '../../../ui/layout';
+import { QueryState } from '../../../ui/query-state';
+import { Screen, SCREEN_CONTENT_STYLE } from '../../../ui/screen';
+import { Heading, Text } from '../../../ui/text';
+import { SPACE } from '../../../ui/theme';
+import { DeleteMeasurementDialog } from './delete-measurement-dialog';
+import { HistoryRow } from './history-row';
+import { useMeasurements } from './use-measurements';
+
+interface ScreenWithHistoryProps {
+  footer: ReactNode;
+  /** Shown above the saved measurements, and scrolls with them. */
+  children: ReactNode;
+}
+
+export function ScreenWithHistory({ footer, children }: ScreenWithHistoryProps): ReactNode {
+  const { t } = useTranslation();
+  const query = useMeasurements();
+  const [idToDelete, setIdToDelete] = useState<string | null>(null);
+
+  return (
+    <Screen title={t('common.tabs.measure')} layout="fill" footer={footer}>
+      <FlatList
+        tabIndex={0}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        data={query.data}
+        renderItem={({ item }) => <HistoryRow measurement={item} onDelete={setIdToDelete} />}
+        ListHeaderComponent={
+          <Column gap="m">
+            {children}
+            <Heading style={styles.heading}>{t('measure.history.title')}</Heading>
+          </Column>
+        }
+        ListEmptyComponent={
+          query.isSuccess ? (
+            <Text color="secondary">{t('measure.history.empty')}</Text>
+          ) : (
+            <QueryState query={query} />
+          )
+        }
+      />
+      {idToDelete !== null && (
+        <DeleteMeasurementDialog measurementId={idToDelete} onClose={() => setIdToDelete(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { marginTop: SPACE.s } });
