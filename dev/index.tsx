@@ -15,8 +15,9 @@ import { DevControl } from './browser/dev-control/dev-control';
 import { registerFonts } from './browser/fonts';
 import { createForecastSwitch } from './browser/forecast-switch';
 import { locationSource } from './browser/location';
-import { openMapDatabase, preloadMapDatabase } from './browser/map-database';
+import { openMapDatabase } from './browser/map-database';
 import { motionMeter } from './browser/motion/motion-meter';
+import { preloadForOfflineUse } from './browser/preload';
 import { setSystemAppearance } from './browser/system-appearance';
 
 const forecastSwitch = createForecastSwitch(fetch);
@@ -46,7 +47,7 @@ enableScreens();
 registerFonts();
 registerRootComponent(() => (
   <>
-    <App services={services} onReady={preloadMapDatabase} />
+    <App services={services} onReady={preloadForOfflineUse} />
     <DevControl sensor={motionMeter.sensor} forecastSwitch={forecastSwitch} />
   </>
 ));

@@ -1,1 +1,14 @@
-export { SettingsScreen as default } from '../../../features/settings/settings-screen';
+import type { ReactNode } from 'react';
+
+import { DataSection } from '../../../features/backup/data-section';
+import { useSeaForm } from '../../../features/predict/sea-form-context';
+import { SettingsScreen } from '../../../features/settings/settings-screen';
+
+export default function SettingsRoute(): ReactNode {
+  const [, dispatch] = useSeaForm();
+  return (
+    <SettingsScreen>
+      <DataSection onDataDeleted={() => dispatch({ type: 'reset' })} />
+    </SettingsScreen>
+  );
+}
