@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../shell/not-found-screen';
+export { GuideScreen as default } from '../../features/guide/guide-screen';
