@@ -1,0 +1,38 @@
+import { LANGUAGES } from '@seasick/core';
+
+import { LANGUAGE_DETAILS } from '../../../apps/mobile/src/i18n/languages';
+import { listSections, readSection } from './catalog-files';
+import { findArrayLengthErrors, findKeyErrors } from './structure-checks';
+import {
+  findArabicIndicDigits,
+  findEmptyStrings,
+  findEnglishSentences,
+  findFigureErrors,
+  findPlaceholderErrors,
+} from './text-checks';
+
+const SECTIONS = listSections('en');
+
+// Test names start with the language code: `npx jest test/mobile/catalogs -t '^de '` runs one.
+describe.each(LANGUAGES)('%s', (language) => {
+  test('has the same files as English', () => {
+    expect(listSections(language)).toEqual(SECTIONS);
+  });
+
+  test.each(SECTIONS)('%s.json is complete and consistent with English', (section) => {
+    const comparison = {
+      english: readSection('en', section),
+      translation: readSection(language, section),
+      locale: LANGUAGE_DETAILS[language].defaultLocale,
+    };
+    expect([
+      ...findKeyErrors(comparison),
+      ...findArrayLengthErrors(comparison),
+      ...findPlaceholderErrors(comparison),
+      ...findEmptyStrings(comparison),
+      ...findFigureErrors(comparison),
+      ...findArabicIndicDigits(comparison),
+      ...(language === 'en' ? [] : findEnglishSentences(comparison)),
+    ]).toEqual([]);
+  });
+});
