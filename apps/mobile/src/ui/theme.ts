@@ -23,6 +23,8 @@ const LIGHT_COLORS = {
   meterGreen: '#0B7A5A',
   meterAmber: '#B87400',
   meterRed: '#8A1010',
+  /** The green of a sick face, in drawings. */
+  queasy: '#A9C24A',
   chartWater: '#EDF6F9',
   chartShore: '#C9E4F1',
   chartLand: '#F1E2B3',
@@ -55,6 +57,7 @@ const DARK_COLORS: Colors = {
   meterGreen: '#8CF0CE',
   meterAmber: '#F0A928',
   meterRed: '#EE5050',
+  queasy: '#86A02C',
   chartWater: '#081A2A',
   chartShore: '#0F3049',
   chartLand: '#383D35',

@@ -24,7 +24,7 @@ export function CrewPictogram({ groupSize }: { groupSize: number }): ReactNode {
           key={index}
           d={FIGURE}
           transform={`translate(${CELL.width * (index % FIGURES_PER_ROW)} ${CELL.height * Math.floor(index / FIGURES_PER_ROW)})`}
-          fill={index === 0 ? colors.v3 : colors.tint}
+          fill={index === 0 ? colors.queasy : colors.tint}
           stroke={index === 0 ? colors.text : colors.outline}
           strokeWidth={1.5}
         />

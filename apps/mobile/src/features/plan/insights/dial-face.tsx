@@ -10,7 +10,7 @@ import { createDialSectors, DIAL_RADII } from './dial-sectors';
 
 export const DIAL_SIZE = 284;
 export const DIAL_VIEW_BOX = '-158 -158 316 316';
-export const DIAL_RIM_RADIUS = 136;
+const DIAL_RIM_RADIUS = 136;
 
 /** Everything on the dial that stays still while it is turned. */
 export const DialFace = memo(function DialFace({

@@ -16,11 +16,13 @@ import { Figure } from '../../../ui/layout';
 import { BoatMark } from '../../../ui/marine/compass-marks';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
-import { DIAL_RIM_RADIUS, DIAL_SIZE, DIAL_VIEW_BOX, DialFace } from './dial-face';
+import { DIAL_SIZE, DIAL_VIEW_BOX, DialFace } from './dial-face';
 import { rateAllHeadings } from './dial-sectors';
 
 /** A drag turns the dial once it has moved this far sideways. A vertical one scrolls the page. */
 const DRAG_THRESHOLD = 6;
+/** It ends short of the wave arrow. */
+const POINTER_LENGTH = 90;
 
 function createTurnGesture(onTurn: (headingDeg: number) => void): ComposedGesture {
   function turnTowards({ x, y }: { x: number; y: number }): void {
@@ -88,11 +90,11 @@ const Pointer = memo(function Pointer(): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox={DIAL_VIEW_BOX}>
-      <Path d={`M0-27V${-DIAL_RIM_RADIUS}`} stroke={colors.card} strokeWidth={6} />
-      <Path d={`M0-24V${-DIAL_RIM_RADIUS}`} stroke={colors.text} strokeWidth={2.5} />
+      <Path d={`M0-27V${-POINTER_LENGTH}`} stroke={colors.card} strokeWidth={6} />
+      <Path d={`M0-24V${-POINTER_LENGTH}`} stroke={colors.text} strokeWidth={2.5} />
       <Circle
-        cy={-DIAL_RIM_RADIUS}
-        r={6}
+        cy={-POINTER_LENGTH}
+        r={9}
         fill={colors.text}
         stroke={colors.card}
         strokeWidth={1.5}

@@ -4,11 +4,12 @@ import type { Rating } from '@seasick/core/planning';
 import { groupRuns } from '../group-runs';
 
 /** The drawing's own units. It is stretched to the width that it gets. */
-export const BARS_SIZE = { width: 216, height: 44 };
-const BAR_HEIGHTS = { smoothest: 7, roughest: 40, unknown: 24 };
+export const BARS_SIZE = { width: 216, height: 50 };
+const BAR_HEIGHTS = { smoothest: 7, roughest: 38, unknown: 24 };
 /** A hazard gets at least this height, because the score can be high in a dangerous sea. */
 const MIN_HAZARD_HEIGHT = 16;
-const BASELINE_Y = BARS_SIZE.height - 1;
+/** The night shading shows above and below even the tallest bar. */
+const BASELINE_Y = BARS_SIZE.height - 5;
 
 export type BarKind = Verdict | 'hazard' | 'unknown';
 
@@ -42,7 +43,7 @@ export function createBarShapes(ratings: Rating[], { startMs, endMs }: TimeSpan)
     }
     for (const { key: isNight, first, items } of groupRuns(block, startsAtNight)) {
       if (isNight)
-        nightPath += `M${getX(first.timeMs)} 0V${BASELINE_Y}h${items.length * hourWidth}V0z`;
+        nightPath += `M${getX(first.timeMs)} 0V${BARS_SIZE.height}h${items.length * hourWidth}V0z`;
     }
   }
   return { nightPath, barPaths };

@@ -21,7 +21,7 @@ const DRAWINGS: Record<Subject, Shape[]> = {
     { d: 'M15 16h50L40 46z', fill: 'card' },
     { d: 'M20 22h40L40 46z', fill: 'v1' },
     { d: 'M40 46v24M28 70h24M39 35L54 5M10 76h60' },
-    { d: 'M37 30a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0-9 0', fill: 'meterGreen' },
+    { d: 'M37 30a4.5 4.5 0 1 0 9 0a4.5 4.5 0 1 0-9 0', fill: 'queasy' },
   ],
   // A mug that leans, with its tea still in it.
   v2: [
@@ -47,9 +47,11 @@ const DRAWINGS: Record<Subject, Shape[]> = {
   ],
   // The bucket as an express train.
   v5: [
-    { d: 'M68 26q3-13-9-12q-4-11-15-5q-10-7-15 2q-13-2-10 7q7 0 11 8z', fill: 'v3' },
-    { d: 'M26 26h46l-6 36H32z', fill: 'v5' },
-    { d: 'M4 34h15M9 44h12M2 54h21M28 35h42M9 9h1M11 21h1' },
+    { d: 'M68 26q3-13-9-12q-4-11-15-5q-10-7-15 2q-13-2-10 7q7 0 11 8z', fill: 'queasy' },
+    { d: 'M27 26h44l-7 36H34z', fill: 'v5' },
+    { d: 'M25 24h48v6H25z', fill: 'card' },
+    { d: 'M29 30q20 32 40 0h-5q-15 22-30 0z', fill: 'card' },
+    { d: 'M4 34h15M9 44h12M2 54h21M9 9h1M11 21h1' },
     { d: 'M30 66a8 8 0 1 0 16 0a8 8 0 1 0-16 0M52 66a8 8 0 1 0 16 0a8 8 0 1 0-16 0', fill: 'card' },
     { d: 'M8 77h68M38 66h.1M60 66h.1' },
   ],

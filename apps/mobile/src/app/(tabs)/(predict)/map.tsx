@@ -1,1 +1,0 @@
-export { MapScreen as default } from '../../../features/predict/spot/map-screen';
