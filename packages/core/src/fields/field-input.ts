@@ -60,7 +60,7 @@ export function stepFieldInput(
 ): FieldInput {
   const unit = getDisplayUnit(field.quantity, preferences);
   const step = preferences.units === 'imperial' ? (field.imperialStep ?? field.step) : field.step;
-  const displayValue = roundTo(unit.fromStored(value ?? 0), unit.decimals);
+  const displayValue = roundTo(unit.fromStored(value ?? field.stepOrigin ?? 0), unit.decimals);
   const stepCount = roundTo(displayValue / step, 6);
   const nextStepCount = sign > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
   const nextValue = roundTo(nextStepCount * step, unit.decimals);

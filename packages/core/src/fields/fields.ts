@@ -9,6 +9,8 @@ export interface Field {
   step: number;
   /** Replaces `step` under imperial units. */
   imperialStep?: number;
+  /** Where a stepper starts from a blank field, in the stored unit. The default is 0. */
+  stepOrigin?: number;
   isInteger?: boolean;
 }
 
@@ -23,9 +25,9 @@ export const LOG_FIELDS = {
   windSpeedMs: WIND_SPEED,
   windGustMs: WIND_SPEED,
   windFromDeg: DIRECTION,
-  seaTempC: { quantity: 'temperature', min: -3, max: 45, step: 1 },
-  airTempC: { quantity: 'temperature', min: -60, max: 60, step: 1 },
-  pressureHpa: { quantity: 'pressure', min: 850, max: 1100, step: 1 },
+  seaTempC: { quantity: 'temperature', min: -3, max: 45, step: 1, stepOrigin: 15 },
+  airTempC: { quantity: 'temperature', min: -60, max: 60, step: 1, stepOrigin: 15 },
+  pressureHpa: { quantity: 'pressure', min: 850, max: 1100, step: 1, stepOrigin: 1013 },
   cloudCoverPct: { quantity: 'percentage', min: 0, max: 100, step: 10, isInteger: true },
   wmoCode: { quantity: 'code', min: 0, max: 99, step: 1, isInteger: true },
   headingDeg: DIRECTION,

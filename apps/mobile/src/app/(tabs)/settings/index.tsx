@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DataSection } from '../../../features/backup/data-section';
+import { GuideFontSetting } from '../../../features/guide/font/guide-font-setting';
 import { useSeaForm } from '../../../features/predict/sea-form-context';
 import { SettingsScreen } from '../../../features/settings/settings-screen';
 
@@ -8,6 +9,7 @@ export default function SettingsRoute(): ReactNode {
   const [, dispatch] = useSeaForm();
   return (
     <SettingsScreen>
+      <GuideFontSetting />
       <DataSection onDataDeleted={() => dispatch({ type: 'reset' })} />
     </SettingsScreen>
   );
