@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { getButton, getText, pressButton, selectTab } from './actions';
+import { fillFields, getButton, getText, pressButton, selectTab } from './actions';
 import { expect, test } from './fixtures';
 
 const TABS = ['prevent', 'relief'];
@@ -49,6 +49,17 @@ test.describe('tabs', () => {
     await expect(steps).toBeInViewport({ ratio: 1 });
   });
 
+  test('a link into the mounted, scrolled guide starts at the top', async ({ page }) => {
+    await page.goto('/guide?tab=relief');
+    await pressButton(page, /^Sources/);
+    await selectTab(page, 'Predict');
+    await fillFields(page, { 'Wave height': '2', 'Wave period': '6' });
+    await pressButton(page, 'Calculate');
+    await pressButton(page, 'How to prevent it');
+    await expect(getSelectedGuideTab(page)).toHaveText('Prevent');
+    await expect(getButton(page, /^Why it happens/)).toBeInViewport({ ratio: 1 });
+  });
+
   test('the guide opens offline', async ({ page, context }) => {
     await page.goto('/');
     await getButton(page, 'Calculate').waitFor();
@@ -89,7 +100,7 @@ test.describe('articles', () => {
       'Take it 1 to 2 h before leaving, then every 8 h if needed.',
       '150 mg',
       /^Narrow-angle glaucoma/,
-      /^Ask first with heart failure/,
+      /^Ask a doctor first if you have heart failure/,
       /^Ask a pharmacist/,
     ])
       await expect(getText(page, text)).toBeVisible();
