@@ -5,6 +5,8 @@ import { getStrings, splitPluralKey } from './catalog-entries';
 import { listSections, readSection } from './catalog-files';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../apps/mobile/src');
+/** Read by app.config.ts, not through translation keys. */
+const BUILD_TIME_SECTION = 'native';
 /** A string or template literal such as 'common.save' or `fields.labels.${key}`. */
 const KEY_LITERAL = /(?<=['"`])\w+\.(?:[\w.]|\$\{[^}]+\})+(?=['"`])/g;
 
@@ -27,7 +29,9 @@ function findUnusedKeys(catalog, source) {
 }
 
 test('the app uses every English key', () => {
-  const sections = listSections('en').map((section) => readSection('en', section));
+  const sections = listSections('en')
+    .filter((section) => section !== BUILD_TIME_SECTION)
+    .map((section) => readSection('en', section));
   expect(findUnusedKeys(Object.assign({}, ...sections), readAppSource())).toEqual([]);
 });
 
