@@ -5,7 +5,7 @@ import { getStrings, splitPluralKey } from './catalog-entries';
 import { listSections, readSection } from './catalog-files';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../apps/mobile/src');
-/** Read by app.config.ts, not through translation keys. */
+/** Read by locales.config.ts, not through translation keys. */
 const BUILD_TIME_SECTION = 'native';
 /** A string or template literal such as 'common.save' or `fields.labels.${key}`. */
 const KEY_LITERAL = /(?<=['"`])\w+\.(?:[\w.]|\$\{[^}]+\})+(?=['"`])/g;
