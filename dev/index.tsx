@@ -1,6 +1,7 @@
 // The browser's entry point: the same app, with the browser's adapters and the stand-ins.
 import '@expo/metro-runtime';
 
+import { version } from '@seasick/mobile/package.json';
 import { createForecastApi } from '@seasick/mobile/src/device/forecast-api';
 import { getDeviceLocale } from '@seasick/mobile/src/device/locale';
 import type { Services } from '@seasick/mobile/src/services/services';
@@ -40,6 +41,7 @@ const services: Services = {
   getNowMs: () => Date.now(),
   createId: () => crypto.randomUUID(),
   reportError: console.error,
+  appVersion: version,
 };
 
 // Hides inactive tabs, as phones do by default.

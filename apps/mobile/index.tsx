@@ -2,7 +2,9 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { BUILD_INFO } from './src/device/build-info';
 import { openDatabase } from './src/device/database';
+import { startErrorReporting } from './src/device/error-reporting';
 import { DateTimeInput } from './src/device/date-time-input';
 import { fileService } from './src/device/files';
 import { createForecastApi } from './src/device/forecast-api';
@@ -14,6 +16,7 @@ import { setSystemAppearance } from './src/device/system-appearance';
 import type { Services } from './src/services/services';
 import { App } from './src/shell/app';
 
+const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
 const forecastApi = createForecastApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL ?? '', fetch });
 
 const services: Services = {
@@ -29,7 +32,8 @@ const services: Services = {
   DateTimeInput,
   getNowMs: () => Date.now(),
   createId: randomUUID,
-  reportError: console.error,
+  reportError: sentryDsn ? startErrorReporting(sentryDsn, BUILD_INFO) : console.error,
+  appVersion: `${BUILD_INFO.version} (${BUILD_INFO.buildNumber})`,
 };
 
 void SplashScreen.preventAutoHideAsync();

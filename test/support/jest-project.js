@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
   'fastify-type-provider-zod',
   'geodesy',
   'lucide-react-native',
+  'ofetch',
   'p-limit',
   'pbf',
   'react-native',

@@ -39,6 +39,7 @@ export interface Services {
   getNowMs: () => number;
   createId: () => string;
   reportError: (error: unknown) => void;
+  appVersion: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,16 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { ExpoRoot } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { DatabaseContext } from '../services/database-hooks';
 import { getDefaultSettings, useSettings } from '../services/preferences';
 import { type Services, ServicesContext } from '../services/services';
+import { AppRouter } from './app-router';
 import { DatabaseErrorScreen } from './database-error-screen';
 import { PresentationProvider } from './presentation-provider';
 import { createQueryClient } from './query-client';
 import { useOpenDatabase } from './use-open-database';
-
-const routes = require.context('../app');
 
 interface AppProps {
   services: Services;
@@ -51,4 +49,4 @@ function Routes(): ReactNode {
 }
 
 // One element for good, so that a change of settings re-renders only the components that read them.
-const ROUTER = <ExpoRoot context={routes} />;
+const ROUTER = <AppRouter />;

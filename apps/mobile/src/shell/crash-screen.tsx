@@ -1,33 +1,25 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../services/services';
+import { useRequiredContext } from '../services/use-required-context';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
+import { RestartContext } from './restart-context';
 
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   const { reportError } = useServices();
+  const restart = useRequiredContext(RestartContext, 'RestartContext');
   useEffect(() => reportError(error), [reportError, error]);
-
-  async function returnToStart(): Promise<void> {
-    await retry();
-    router.replace('/');
-  }
 
   return (
     <Screen
       title={t('common.appName')}
-      footer={
-        <Button
-          variant="primary"
-          label={t('common.backToStart')}
-          onPress={() => void returnToStart()}
-        />
-      }
+      footer={<Button variant="primary" label={t('common.backToStart')} onPress={restart} />}
     >
       <EmptyState
         icon={LifeBuoy}
