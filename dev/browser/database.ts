@@ -21,5 +21,10 @@ let hasTabLock = false;
 export async function openDatabase(): Promise<SqlConnection> {
   if (!hasTabLock) await acquireTabLock();
   hasTabLock = true;
-  return openExpoDatabase();
+  return openExpoDatabase().catch((error: unknown) => {
+    if (!String(error).includes('createSyncAccessHandle')) throw error;
+    // The worker of a closed page holds the files a moment longer, and expo-sqlite cannot retry.
+    window.location.reload();
+    return new Promise<never>(() => undefined);
+  });
 }

@@ -33,3 +33,8 @@ export async function fillFields(page: Page, textByLabel: Record<string, string>
 export function getScore(page: Page) {
   return page.getByTestId('score').filter({ visible: true });
 }
+
+export async function calculateComfort(page: Page, textByLabel: Record<string, string>) {
+  await fillFields(page, textByLabel);
+  await pressButton(page, 'Calculate');
+}

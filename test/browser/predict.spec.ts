@@ -1,4 +1,5 @@
 import {
+  calculateComfort,
   fillFields,
   getButton,
   getField,
@@ -11,11 +12,6 @@ import {
 import { expect, test } from './fixtures';
 
 const GENTLE_SWELL = { 'Wave height': '1', 'Wave period': '8' };
-
-async function calculateComfort(page, textByLabel) {
-  await fillFields(page, textByLabel);
-  await pressButton(page, 'Calculate');
-}
 
 async function selectUnits(page, units) {
   await selectTab(page, 'Settings');
