@@ -8,7 +8,7 @@ const readSamples = (name) => convertRecordingRows(readCsvRecording(`motion/${na
 
 jest.useFakeTimers();
 
-// The expected figures are published with the recordings.
+// The expected figures come from a separate implementation of the method.
 describe.each([
   { name: 'phone_still_ios', rmsMs2: 0.024, peakG: 0.0076, tiltDeg: 1.4, sickeningMs2: 0.001 },
   {
