@@ -103,7 +103,7 @@ test('engine vibration is named as such', async ({ page }) => {
 test('an unsaved result survives a visit to Relief', async ({ page }) => {
   await measureMotion(page, 'chop', 'Nauseous');
   await pressButton(page, 'Open Relief guide');
-  await expect(page).toHaveURL(/\/guide\?tab=relief$/);
+  await expect(page.getByRole('tab', { name: 'Relief', selected: true })).toBeVisible();
   await selectTab(page, 'Measure');
   await expect(getButton(page, 'Save measurement')).toBeVisible();
 });
