@@ -13,7 +13,6 @@ import { SPACE } from '../ui/theme';
 import { type Camera, getWorldPoint, type Size } from './camera/camera';
 import { GestureSurface } from './camera/gesture-surface';
 import { useCameraController } from './camera/use-camera-controller';
-import { Crosshair } from './controls/crosshair';
 import { ScaleBar } from './controls/scale-bar';
 import { MapLayers } from './layers/map-layers';
 import { findTappedMarker } from './layers/marker-placement';
@@ -76,9 +75,14 @@ export function InteractiveMap({
   return (
     <>
       <GestureSurface controller={controller} size={size} onTap={handleTap}>
-        <MapLayers camera={camera} size={size} markers={markers} lines={lines} />
+        <MapLayers
+          camera={camera}
+          size={size}
+          markers={markers}
+          lines={lines}
+          hasCrosshair={hasCrosshair}
+        />
       </GestureSurface>
-      {hasCrosshair && <Crosshair />}
       <Row gap="s" style={styles.controls}>
         <Column gap="s" fills style={styles.actions}>
           <ScaleBar camera={camera} />

@@ -1,16 +1,12 @@
 import type { Position, Spot } from '@seasick/core';
 import { PLACE_KINDS } from '@seasick/core/geo';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '../ui/button';
-import { ButtonRow } from '../ui/layout';
 import { LoadingState } from '../ui/query-state';
 import { SPACE } from '../ui/theme';
 import { HARBOR_ZOOM } from './camera/fit-camera';
+import { PickerButtons } from './controls/picker-buttons';
 import type { GazetteerPlace } from './data/gazetteer';
 import type { MapHandle } from './interactive-map';
 import { LocationFailureBanner } from './location-failure-banner';
@@ -43,7 +39,6 @@ export function PositionPicker({
   savesRecentSpots = true,
   ...mapProps
 }: PositionPickerProps): ReactNode {
-  const { t } = useTranslation();
   const map = useRef<MapHandle>(null);
   const savedCamera = useSavedCamera();
   const gps = useCurrentPosition();
@@ -80,22 +75,11 @@ export function PositionPicker({
         onPress={pickPosition}
         hasCrosshair
         actions={
-          <ButtonRow>
-            <Button
-              label={t('map.myPosition')}
-              icon={LocateFixed}
-              isBusy={gps.isPending}
-              onPress={() => gps.requestPosition(showAndPickPosition)}
-              isCompact
-            />
-            <Button
-              label={t('map.pinAtCenter')}
-              icon={MapPin}
-              variant="primary"
-              onPress={pickCenter}
-              isCompact
-            />
-          </ButtonRow>
+          <PickerButtons
+            isLocating={gps.isPending}
+            onLocate={() => gps.requestPosition(showAndPickPosition)}
+            onPickCenter={pickCenter}
+          />
         }
         {...mapProps}
       />

@@ -1,5 +1,5 @@
 import type { Position, Spot } from '@seasick/core';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useServices } from '../services/services';
 import { createPlaceLookup } from './data/place-lookup';
@@ -7,15 +7,16 @@ import { createPlaceLookup } from './data/place-lookup';
 /** The returned function never rejects: if the lookup fails, the name and country are null. */
 export function usePlaceLookup(): (position: Position) => Promise<Spot> {
   const { openMapDatabase, reportError } = useServices();
+  const placeLookup = useMemo(() => createPlaceLookup(openMapDatabase), [openMapDatabase]);
   return useCallback(
     async ({ lat, lon }) => {
       try {
-        return { lat, lon, ...(await createPlaceLookup(openMapDatabase).lookup(lat, lon)) };
+        return { lat, lon, ...(await placeLookup.lookup(lat, lon)) };
       } catch (error) {
         reportError(error);
         return { lat, lon, placeName: null, country: null };
       }
     },
-    [openMapDatabase, reportError],
+    [placeLookup, reportError],
   );
 }

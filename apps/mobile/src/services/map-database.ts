@@ -1,11 +1,8 @@
-type SqlParameter = string | number | null;
+export type SqlParameters = (string | number)[] | Record<string, string | number>;
 
 /** The bundled, read-only SQLite database of tiles, places and countries (docs/map.md). */
 export interface MapDatabase {
-  getAllAsync: <Row>(
-    sql: string,
-    parameters: SqlParameter[] | Record<string, SqlParameter>,
-  ) => Promise<Row[]>;
+  getAllAsync: <Row>(sql: string, parameters: SqlParameters) => Promise<Row[]>;
 }
 
 /** Opens the database on the first call; later calls resolve to the same connection. */

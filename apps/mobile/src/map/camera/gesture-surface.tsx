@@ -41,7 +41,6 @@ export function GestureSurface({
   const wheelEndTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const pan = Gesture.Pan()
-    .withTestId('map-pan')
     .minDistance(TAP_SLOP_PT)
     .averageTouches(true)
     .onBegin(() => {
@@ -56,7 +55,6 @@ export function GestureSurface({
 
   // The focal point jumps when a finger lifts, so only `pan` translates the map.
   const pinch = Gesture.Pinch()
-    .withTestId('map-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
       if (scaleChange > 0) zoomBy(Math.log2(scaleChange), getCenterOffset(focalX, focalY, size));
     })

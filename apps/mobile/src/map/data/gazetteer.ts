@@ -2,6 +2,7 @@ import type { Position } from '@seasick/core';
 import {
   COORDINATE_SCALE,
   getLatitudeBand,
+  PLACE_KINDS,
   type PlaceKind,
   toSearchKey,
   unprojectPoint,
@@ -35,11 +36,24 @@ const SEARCH_SQL = `${SELECT_PLACES_SQL}
   ORDER BY keys LIKE $wholeName DESC, keys LIKE $mainNamePrefix DESC, rank
   LIMIT ${MAX_SEARCH_RESULTS}`;
 
-const LABELS_SQL = `${SELECT_PLACES_SQL} FROM places
+// $east exceeds 180° when the bounds cross that longitude.
+const PLACES_IN_BOUNDS_SQL = `${SELECT_PLACES_SQL} FROM places
   WHERE band BETWEEN $southBand AND $northBand
-    AND label_level <= $level
-    AND places.lat BETWEEN $south AND $north
-    AND (places.lon BETWEEN $west AND $east OR places.lon <= $east - ${360 * COORDINATE_SCALE})`;
+    AND (places.lon BETWEEN $west AND $east OR places.lon <= $east - ${360 * COORDINATE_SCALE})
+    AND places.lat BETWEEN $south AND $north`;
+
+function getBoundsParameters({ min, max }: Bounds): Record<string, number> {
+  const { lat: north, lon: west } = unprojectPoint(min);
+  const { lat: south } = unprojectPoint(max);
+  return {
+    $southBand: getLatitudeBand(south),
+    $northBand: getLatitudeBand(north),
+    $south: south * COORDINATE_SCALE,
+    $north: north * COORDINATE_SCALE,
+    $west: west * COORDINATE_SCALE,
+    $east: (west + (max.x - min.x) * 360) * COORDINATE_SCALE,
+  };
+}
 
 /** Matches the start of any word in a name or alias. A qualifier after a comma is ignored. */
 export async function searchPlaces(database: MapDatabase, text: string): Promise<GazetteerPlace[]> {
@@ -53,22 +67,22 @@ export async function searchPlaces(database: MapDatabase, text: string): Promise
   });
 }
 
-/** The places labeled at `level` within `bounds`, which are in world coordinates. */
+/** `bounds` is in world coordinates. */
 export function findLabeledPlaces(
   database: MapDatabase,
-  { min, max }: Bounds,
-  level: number,
+  bounds: Bounds,
+  labelLevel: number,
 ): Promise<GazetteerPlace[]> {
-  const { lat: north, lon: west } = unprojectPoint(min);
-  const { lat: south } = unprojectPoint(max);
-  const unwrappedEast = west + (max.x - min.x) * 360;
-  return database.getAllAsync<GazetteerPlace>(LABELS_SQL, {
-    $level: level,
-    $southBand: getLatitudeBand(south),
-    $northBand: getLatitudeBand(north),
-    $south: south * COORDINATE_SCALE,
-    $north: north * COORDINATE_SCALE,
-    $west: west * COORDINATE_SCALE,
-    $east: unwrappedEast * COORDINATE_SCALE,
+  return database.getAllAsync(`${PLACES_IN_BOUNDS_SQL} AND label_level <= $labelLevel`, {
+    ...getBoundsParameters(bounds),
+    $labelLevel: labelLevel,
   });
+}
+
+/** `bounds` is in world coordinates. */
+export function findTowns(database: MapDatabase, bounds: Bounds): Promise<GazetteerPlace[]> {
+  return database.getAllAsync(
+    `${PLACES_IN_BOUNDS_SQL} AND kind IN (${PLACE_KINDS.town}, ${PLACE_KINDS.capital})`,
+    getBoundsParameters(bounds),
+  );
 }

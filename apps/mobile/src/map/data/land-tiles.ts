@@ -1,14 +1,9 @@
-import {
-  getTileId,
-  MAX_LAND_LEVEL,
-  TILE_BUFFER_PT,
-  TILE_SIZE_PT,
-  type TileAddress,
-} from '@seasick/core/geo';
+import { getTileId, TILE_BUFFER_PT, TILE_SIZE_PT, type TileAddress } from '@seasick/core/geo';
 import { LRUCache } from 'lru-cache';
 
 import type { MapDatabase } from '../../services/map-database';
 import { type Bounds, clipRing, getBounds, hasOverlap, type Ring } from './ring';
+import { getAncestor } from './tile-address';
 import { readTileFeatures } from './vector-tile';
 
 /** Paths use whole quarter-points, which are faster to format and parse than decimals. */
@@ -22,7 +17,8 @@ interface DecodedTile {
   outlines: { ring: Ring; bounds: Bounds }[];
 }
 
-// Both are keyed by tile id. The database never changes, so all maps share them.
+// The database never changes, so all maps share these caches, which are keyed by tile id.
+let storedTileIds: Set<number> | undefined;
 const decodedTiles = new LRUCache<number, DecodedTile>({ max: CACHED_TILE_COUNT });
 const paths = new LRUCache<number, string>({
   max: 500,
@@ -30,27 +26,24 @@ const paths = new LRUCache<number, string>({
   sizeCalculation: (path) => Math.max(path.length, 1),
 });
 
-function getAncestor({ level, column, row }: TileAddress, ancestorLevel: number): TileAddress {
-  const scale = 2 ** (level - ancestorLevel);
-  return { level: ancestorLevel, column: Math.floor(column / scale), row: Math.floor(row / scale) };
-}
-
 /** Open sea, solid land and levels past `MAX_LAND_LEVEL` are not stored; the root always is. */
 async function findStoredAncestor(
   database: MapDatabase,
   address: TileAddress,
 ): Promise<TileAddress> {
-  const ancestorIds = Array.from(
-    { length: Math.min(address.level, MAX_LAND_LEVEL) + 1 },
-    (_, level) => getTileId(getAncestor(address, level)),
-  );
-  const [deepest] = await database.getAllAsync<{ id: number }>(
-    `SELECT id FROM land_tiles WHERE id IN (${ancestorIds.map(() => '?').join()})
-     ORDER BY id DESC LIMIT 1`,
-    ancestorIds,
-  );
-  if (!deepest) throw new Error('land_tiles has no root tile');
-  return getAncestor(address, ancestorIds.indexOf(deepest.id));
+  if (!storedTileIds) {
+    // One JSON value crosses from SQLite much faster than thousands of rows.
+    const [row] = await database.getAllAsync<{ ids: string }>(
+      'SELECT json_group_array(id) AS ids FROM land_tiles',
+      [],
+    );
+    storedTileIds = new Set<number>(row && JSON.parse(row.ids));
+  }
+  let ancestor = address;
+  while (ancestor.level > 0 && !storedTileIds.has(getTileId(ancestor))) {
+    ancestor = getAncestor(ancestor, ancestor.level - 1);
+  }
+  return ancestor;
 }
 
 async function decodeTile(database: MapDatabase, tileId: number): Promise<DecodedTile> {

@@ -25,7 +25,7 @@ const GridLineView = memo(function GridLineView({
   });
   const axisStyles = axis === 'x' ? meridianStyles : parallelStyles;
   return (
-    <Animated.View style={[styles.strip, axisStyles.strip, animatedStyle]}>
+    <Animated.View style={[styles.strip, axisStyles.strip, layerStyles.moving, animatedStyle]}>
       <View style={[styles.line, { backgroundColor: colors.outline }]} />
       <Text
         variant="small"

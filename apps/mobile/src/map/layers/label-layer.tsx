@@ -79,7 +79,7 @@ export function LabelLayer({
   });
 
   return (
-    <Animated.View style={[layerStyles.layer, animatedStyle]}>
+    <Animated.View style={[layerStyles.layer, layerStyles.moving, animatedStyle]}>
       {places?.flatMap((place) =>
         listWorldCopies(place, range).map(({ x, y }) => (
           <Label

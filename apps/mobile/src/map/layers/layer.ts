@@ -22,5 +22,7 @@ export const layerStyles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  // Phones never redraw a view to move it. The browser does, unless it has this hint.
+  moving: { willChange: 'transform' },
   item: { position: 'absolute' },
 });

@@ -11,6 +11,7 @@ import { projectTrack } from '../camera/fit-camera';
 import { listIntegers } from '../camera/tile-range';
 import { PATH_UNITS_PER_PT } from '../data/land-tiles';
 import { type Bounds, getBounds } from '../data/ring';
+import { getTileBounds } from '../data/tile-address';
 import type { MapLine } from '../overlays';
 
 /** A straight part of a line, in world coordinates. */
@@ -43,9 +44,7 @@ export function getLinePaths(
   { level, column, row }: TileAddress,
 ): Map<MapLine['color'], string> {
   const tileCount = 2 ** level;
-  const buffer = TILE_BUFFER_PT / TILE_SIZE_PT;
-  const min = { x: (column - buffer) / tileCount, y: (row - buffer) / tileCount };
-  const max = { x: (column + 1 + buffer) / tileCount, y: (row + 1 + buffer) / tileCount };
+  const { min, max } = getTileBounds({ level, column, row }, TILE_BUFFER_PT / TILE_SIZE_PT);
   const formatPoint = ({ x, y }: Point, worldIndex: number): string =>
     [(x + worldIndex) * tileCount - column, y * tileCount - row]
       .map((fraction) => Math.round(fraction * TILE_SIZE_PT * PATH_UNITS_PER_PT))

@@ -7,6 +7,7 @@ import type { Camera, Size } from '../camera/camera';
 import { useTileRange } from '../camera/use-tile-range';
 import { useMapDatabase } from '../data/use-map-database';
 import type { MapOverlays } from '../overlays';
+import { Crosshair } from './crosshair';
 import { GraticuleLayer } from './graticule-layer';
 import { LabelLayer } from './label-layer';
 import { LandLayer } from './land-layer';
@@ -16,9 +17,16 @@ import { MarkerLayer } from './marker-layer';
 interface MapLayersProps extends MapOverlays {
   camera: SharedValue<Camera>;
   size: Size;
+  hasCrosshair?: boolean;
 }
 
-export function MapLayers({ camera, size, markers, lines }: MapLayersProps): ReactNode {
+export function MapLayers({
+  camera,
+  size,
+  markers,
+  lines,
+  hasCrosshair,
+}: MapLayersProps): ReactNode {
   const { data: database } = useMapDatabase();
   const range = useTileRange(camera, size);
   if (!range) return null;
@@ -27,6 +35,7 @@ export function MapLayers({ camera, size, markers, lines }: MapLayersProps): Rea
       <View aria-hidden testID="basemap" style={StyleSheet.absoluteFill}>
         {database && <LandLayer camera={camera} range={range} database={database} />}
         <GraticuleLayer camera={camera} range={range} />
+        {hasCrosshair && <Crosshair />}
         {database && <LabelLayer camera={camera} range={range} database={database} />}
         {lines && <LineLayer camera={camera} range={range} lines={lines} />}
       </View>

@@ -28,7 +28,7 @@ function Marker({ camera, marker, x, y }: PlacedMarker & Pick<LayerProps, 'camer
       accessibilityActions={onPress && [{ name: 'activate' }]}
       onAccessibilityAction={onPress}
       onAccessibilityTap={onPress}
-      style={[styles.marker, animatedStyle]}
+      style={[styles.marker, layerStyles.moving, animatedStyle]}
     >
       <MarkerSymbol label={label} isSelected={isSelected} />
     </Animated.View>

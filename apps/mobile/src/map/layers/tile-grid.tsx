@@ -27,7 +27,11 @@ export function TileGrid({ camera, level, children }: TileGridProps): ReactNode 
     const scale = 2 ** (camera.get().zoom - level);
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  return <Animated.View style={[layerStyles.layer, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[layerStyles.layer, layerStyles.moving, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 interface TileFrameProps {
