@@ -1,0 +1,72 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { openMapDatabase } from '../support/map-database';
+import { renderApp } from './render-app';
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function submitSearch(text) {
+  const field = screen.getByLabelText('Search for a place or position');
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing');
+}
+
+/** The returned `getForecast` never settles, so the map stays open after a pick. */
+async function openMap(serviceOverrides = {}) {
+  const getForecast = jest.fn(() => new Promise(jest.fn()));
+  await renderApp({ openMapDatabase, weatherSource: { getForecast }, ...serviceOverrides });
+  pressButton('Pick on map');
+  fireEvent(await screen.findByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 500 } },
+  });
+  return getForecast;
+}
+
+test('a tap picks the position under the finger', async () => {
+  await openMap();
+  await screen.findByText('North Atlantic', { includeHiddenElements: true });
+  // The map opens on 35°N 15°W with a world of 1,024 points, in which 128 points are 45°.
+  act(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 195 - 128, y: 250 }]));
+  expect(await screen.findByLabelText('Pin at 35°00.0′N 060°00.0′W')).toBeVisible();
+});
+
+test('a typed position is picked even if the map database cannot be opened', async () => {
+  await openMap({ openMapDatabase: () => Promise.reject(new Error('out of memory')) });
+  submitSearch('50 30.0 N 000 30.0 W');
+  expect(await screen.findByLabelText('Pin at 50°30.0′N 000°30.0′W')).toBeVisible();
+});
+
+test('a late GPS fix does not replace a position picked meanwhile', async () => {
+  let resolveFix;
+  const fix = new Promise((resolve) => (resolveFix = resolve));
+  const getForecast = await openMap({ locationSource: { getCurrentPosition: () => fix } });
+  pressButton('My position');
+  submitSearch('30, -40');
+  await waitFor(() => expect(getForecast).toHaveBeenCalled());
+
+  resolveFix({ ok: true, position: { lat: 50, lon: -1 } });
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  expect(getForecast).toHaveBeenCalledTimes(1);
+});
+
+test('a denied permission offers the phone’s settings', async () => {
+  const locationSource = {
+    getCurrentPosition: async () => ({ ok: false, failure: 'denied' }),
+    openSettings: jest.fn(),
+  };
+  await openMap({ locationSource });
+  pressButton('My position');
+  fireEvent.press(await screen.findByRole('button', { name: 'Open phone settings' }));
+  expect(locationSource.openSettings).toHaveBeenCalled();
+});
+
+test('a GPS timeout offers the map and typing', async () => {
+  await openMap({
+    locationSource: { getCurrentPosition: async () => ({ ok: false, failure: 'timeout' }) },
+  });
+  pressButton('My position');
+  expect(await screen.findByText(/pick on the map or type a position/)).toBeVisible();
+});
