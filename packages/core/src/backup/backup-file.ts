@@ -4,6 +4,7 @@ import { instantSchema } from './record-schemas';
 import { type UserData, userDataSchema } from './user-data';
 
 const BACKUP_FORMAT = 'seasickness-comfort-calculator-backup';
+const HEADER_SIZE_BYTES = 100;
 
 /** Raise it whenever a record gains a field or a value, so that older builds refuse the file. */
 const BACKUP_VERSION = 1;
@@ -45,14 +46,12 @@ export function serializeBackup(backup: Backup): Uint8Array<ArrayBuffer> {
 
 /** Validates the whole file: there is no partial result. */
 export function parseBackup(bytes: Uint8Array): BackupParseResult {
-  const text = new TextDecoder().decode(bytes);
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {
-    // `format` is the first key, so even a truncated backup contains it.
     return {
-      error: text.includes(BACKUP_FORMAT) ? { kind: 'damaged', path: null } : { kind: 'foreign' },
+      error: hasBackupHeader(bytes) ? { kind: 'damaged', path: null } : { kind: 'foreign' },
     };
   }
 
@@ -62,4 +61,9 @@ export function parseBackup(bytes: Uint8Array): BackupParseResult {
   const { data: file, error } = backupFileSchema.safeParse(json);
   if (error) return { error: { kind: 'damaged', path: error.issues[0]?.path.join('.') ?? null } };
   return { backup: { createdAt: file.createdAt, data: file.data } };
+}
+
+/** `format` is the first key, so even a truncated backup starts with it. */
+function hasBackupHeader(bytes: Uint8Array): boolean {
+  return new TextDecoder().decode(bytes.subarray(0, HEADER_SIZE_BYTES)).includes(BACKUP_FORMAT);
 }

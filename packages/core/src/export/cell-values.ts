@@ -5,6 +5,8 @@ const UNIX_EPOCH_SERIAL = 25_569;
 
 /** With the `u` flag, the surrogate range matches only unpaired surrogates. */
 const NON_XML_CHARACTER_PATTERN = /[\uD800-\uDFFF\uFFFE\uFFFF]/gu;
+/** SheetJS writes a carriage return as "_x000d_", which some readers show literally. */
+const CARRIAGE_RETURN_PATTERN = /\r\n?/g;
 const ESCAPE_PREFIX_PATTERN = /_(?=x[\dA-Fa-f]{4}_)/g;
 
 /**
@@ -22,6 +24,7 @@ export function toDateSerial(timeMs: number, utcOffsetMin: number): number {
  */
 export function escapeCellText(text: string): string {
   return text
+    .replace(CARRIAGE_RETURN_PATTERN, '\n')
     .replace(NON_XML_CHARACTER_PATTERN, '\uFFFD')
     .replace(ESCAPE_PREFIX_PATTERN, '_x005F_');
 }
