@@ -48,6 +48,7 @@ export function HourGrid({ ratings, getAction }: HourGridProps): ReactNode {
         return (
           <Cell
             key={rating.timeMs}
+            testID="hour"
             accessible
             role={onPress ? 'button' : 'img'}
             aria-label={getLabel(rating)}
