@@ -6,14 +6,20 @@ import { restoreBackup } from '../support/restore-backup';
 import { fillFields, getField, getText, pressButton, selectTab } from './actions';
 
 export const COWES_TEXT = '50 46.5 N 1 18 W';
-export const COWES_GPS = { permissions: ['geolocation'], geolocation: { latitude: 50.775, longitude: -1.3 } };
+export const COWES_GPS = {
+  permissions: ['geolocation'],
+  geolocation: { latitude: 50.775, longitude: -1.3 },
+};
 
 export function getEntryRows(page: Page) {
   return page.getByTestId('entry-row').filter({ visible: true });
 }
 
 export function getFetchedTag(page: Page, label: string) {
-  return page.getByRole('group').filter({ has: getField(page, label) }).getByText('fetched', { exact: true });
+  return page
+    .getByRole('group')
+    .filter({ has: getField(page, label) })
+    .getByText('fetched', { exact: true });
 }
 
 /** Starts the app, and ends on the new trip's page. */

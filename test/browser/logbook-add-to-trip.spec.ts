@@ -1,7 +1,15 @@
 import { buildTrip } from '../support/logbook-records';
 import { restoreBackup } from '../support/restore-backup';
 import { COMPLETE_USER_DATA } from '../support/user-data';
-import { fillFields, getButton, getField, getScore, getText, pressButton, selectTab } from './actions';
+import {
+  fillFields,
+  getButton,
+  getField,
+  getScore,
+  getText,
+  pressButton,
+  selectTab,
+} from './actions';
 import { expect, test } from './fixtures';
 import { COWES_TEXT, createTrip, getEntryRows, saveEntry } from './logbook-actions';
 
@@ -72,9 +80,14 @@ test('Save to logbook opens the chosen trip while another is open', async ({ pag
 
 test('a saved measurement can be added to a trip', async ({ page }) => {
   await page.goto('/');
-  await restoreBackup(page, { trips: [buildTrip()], measurements: COMPLETE_USER_DATA.measurements });
+  await restoreBackup(page, {
+    trips: [buildTrip()],
+    measurements: COMPLETE_USER_DATA.measurements,
+  });
   await page.goto('/add-to-trip?measurementId=measurement-1');
   await pressButton(page, /^Solent weekend/);
   await saveWithPosition(page);
-  await expect(getEntryRows(page)).toHaveAccessibleName('06:00 UTC+1 Cowes, United Kingdom Measured: Rough');
+  await expect(getEntryRows(page)).toHaveAccessibleName(
+    '06:00 UTC+1 Cowes, United Kingdom Measured: Rough',
+  );
 });

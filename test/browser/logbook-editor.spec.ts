@@ -2,11 +2,21 @@ import { buildLogEntry } from '../support/logbook-records';
 import { buildVoyageEntries } from '../support/user-data';
 import { fillFields, getButton, getField, getText, pressButton } from './actions';
 import { expect, test } from './fixtures';
-import { COWES_GPS, COWES_TEXT, getEntryRows, getFetchedTag, openNewEntry, openSeededTrip, saveEntry } from './logbook-actions';
+import {
+  COWES_GPS,
+  COWES_TEXT,
+  getEntryRows,
+  getFetchedTag,
+  openNewEntry,
+  openSeededTrip,
+  saveEntry,
+} from './logbook-actions';
 
 test.use(COWES_GPS);
 
-test('acceptance 9: an edited wind speed is saved and no longer tagged as fetched', async ({ page }) => {
+test('acceptance 9: an edited wind speed is saved and no longer tagged as fetched', async ({
+  page,
+}) => {
   await openNewEntry(page);
   await pressButton(page, 'Use GPS');
   await pressButton(page, 'Fetch weather');

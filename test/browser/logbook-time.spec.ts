@@ -1,12 +1,21 @@
 import { buildLogEntry } from '../support/logbook-records';
 import { fillFields, getField, getText, pressButton } from './actions';
 import { expect, test } from './fixtures';
-import { COWES_GPS, COWES_TEXT, getEntryRows, openNewEntry, openSeededTrip, saveEntry } from './logbook-actions';
+import {
+  COWES_GPS,
+  COWES_TEXT,
+  getEntryRows,
+  openNewEntry,
+  openSeededTrip,
+  saveEntry,
+} from './logbook-actions';
 
 test.describe('an entry written in London, on a phone in Paris', () => {
   test.use({ timezoneId: 'Europe/Paris' });
   test.beforeEach(async ({ page }) => {
-    await openSeededTrip(page, [buildLogEntry({ time: '2027-07-01T05:00:00.000Z', utcOffsetMin: 60 })]);
+    await openSeededTrip(page, [
+      buildLogEntry({ time: '2027-07-01T05:00:00.000Z', utcOffsetMin: 60 }),
+    ]);
     await getEntryRows(page).click();
   });
 
@@ -56,7 +65,10 @@ test.describe('at 09:00 in London in July', () => {
 
   test('an entry for 03:00 fetches the weather of 03:00', async ({ page }) => {
     await fillFields(page, { Time: '03:00', Position: COWES_TEXT });
-    const [request] = await Promise.all([page.waitForRequest(/api\/forecast/), pressButton(page, 'Fetch weather')]);
+    const [request] = await Promise.all([
+      page.waitForRequest(/api\/forecast/),
+      pressButton(page, 'Fetch weather'),
+    ]);
     expect(new URL(request.url()).searchParams.get('time')).toBe('2027-07-01T02:00:00.000Z');
   });
 

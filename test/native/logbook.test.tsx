@@ -1,4 +1,4 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -9,6 +9,18 @@ import { openMapDatabase } from '../support/map-database';
 import { openSqlite } from '../support/sqlite';
 import { COMPLETE_USER_DATA } from '../support/user-data';
 import { renderApp } from './render-app';
+
+// Metro loads this entry's source. Its CommonJS build, which Jest would load, has no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
+// Its Android modules throw at import without a native binary.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 const TYPED_POSITION = '50 46.5 N 1 18 W';
 
@@ -22,7 +34,12 @@ function fillField(label, text) {
 
 async function openNewEntry(serviceOverrides = {}) {
   const connection = await openSqlite();
-  await renderApp({ openDatabase: async () => connection, openMapDatabase, DateTimeInput, ...serviceOverrides });
+  await renderApp({
+    openDatabase: async () => connection,
+    openMapDatabase,
+    DateTimeInput,
+    ...serviceOverrides,
+  });
   fireEvent.press(screen.getByRole('tab', { name: 'Logbook' }));
   await pressButton('New trip');
   fillField('Trip name', 'Solent weekend');
@@ -32,16 +49,11 @@ async function openNewEntry(serviceOverrides = {}) {
   return connection;
 }
 
-/** Answers the platform's time picker, and returns the options that it was given. */
-function pickTime(date) {
-  if (Platform.OS === 'ios') {
-    const picker = screen.UNSAFE_getAllByType(DateTimePicker).find(({ props }) => props.mode === 'time');
-    fireEvent(screen.getByLabelText('Time'), 'change', { nativeEvent: { timestamp: date.getTime() } });
-    return picker.props;
-  }
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ onValueChange }) => onValueChange({}, date));
-  fireEvent.press(screen.getByRole('button', { name: /^\d\d:\d\d$/ }));
-  return openDialog.mock.lastCall[0];
+/** Returns the options that the platform's time picker was given. */
+function openTimePicker() {
+  if (Platform.OS === 'ios') return screen.getByLabelText('Time').props;
+  fireEvent.press(screen.getByHintText('Time'));
+  return DateTimePickerAndroid.open.mock.lastCall[0];
 }
 
 test('a double tap on Save stores one entry', async () => {
@@ -51,7 +63,9 @@ test('a double tap on Save stores one entry', async () => {
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
   await screen.findByText('Entry saved');
-  expect(await connection.execute('SELECT place_name, country FROM log_entries')).toEqual([['Cowes', 'GB']]);
+  expect(await connection.execute('SELECT place_name, country FROM log_entries')).toEqual([
+    ['Cowes', 'GB'],
+  ]);
 });
 
 test('a save on a full disk says so, and a retry stores what was typed', async () => {
@@ -71,7 +85,9 @@ test('a save on a full disk says so, and a retry stores what was typed', async (
 });
 
 test('a GPS timeout offers the map and typing', async () => {
-  await openNewEntry({ locationSource: { getCurrentPosition: async () => ({ ok: false, failure: 'timeout' }) } });
+  await openNewEntry({
+    locationSource: { getCurrentPosition: async () => ({ ok: false, failure: 'timeout' }) },
+  });
   await pressButton('Use GPS');
   expect(await screen.findByText('No GPS fix in time')).toBeVisible();
   expect(screen.getByText(/pick on the map or type a position/)).toBeVisible();
@@ -91,15 +107,25 @@ test('a late GPS fix does not replace a typed position', async () => {
 test("the platform's picker sets the entry's clock time", async () => {
   const connection = await openNewEntry({ getNowMs: () => Date.parse('2027-07-01T09:00Z') });
   fillField('Position', TYPED_POSITION);
-  expect(pickTime(new Date('2027-07-01T03:00Z'))).toMatchObject({ mode: 'time', timeZoneName: 'UTC' });
+  const picker = openTimePicker();
+  expect(picker).toMatchObject({ mode: 'time', timeZoneName: 'UTC' });
+  act(() => picker.onValueChange({}, new Date('2027-07-01T03:00Z')));
   await pressButton('Save');
   await screen.findByText('Entry saved');
-  expect(await connection.execute(`SELECT datetime(time, utc_offset_min || ' minutes') FROM log_entries`)).toEqual([['2027-07-01 03:00:00']]);
+  expect(
+    await connection.execute(
+      `SELECT datetime(time, utc_offset_min || ' minutes') FROM log_entries`,
+    ),
+  ).toEqual([['2027-07-01 03:00:00']]);
 });
 
 test('editing only the note keeps imperial values and fetched tags exact', async () => {
   const connection = await openNewEntry({
-    getDeviceLocale: () => ({ languageTags: ['en-US'], usesMetricSystem: false, uses24HourClock: true }),
+    getDeviceLocale: () => ({
+      languageTags: ['en-US'],
+      usesMetricSystem: false,
+      uses24HourClock: true,
+    }),
     weatherSource: { getForecast: async () => COMPLETE_USER_DATA.predictions[0].forecast },
   });
   const readEntry = () => createDatabase(connection).select().from(logEntries).get();
@@ -123,5 +149,9 @@ test('editing only the note keeps imperial values and fetched tags exact', async
   fillField('Notes', 'Dolphins');
   await pressButton('Save');
   await screen.findByText('Dolphins');
-  expect(await readEntry()).toEqual({ ...savedEntry, notes: 'Dolphins', updatedAt: expect.any(String) });
+  expect(await readEntry()).toEqual({
+    ...savedEntry,
+    notes: 'Dolphins',
+    updatedAt: expect.any(String),
+  });
 });

@@ -1,4 +1,11 @@
-import { createBlankDraft, createDraftFromPrediction, findInvalidKeys, mergeForecast, setDraftPositionText, validateTripName } from '@seasick/core/logbook';
+import {
+  createBlankDraft,
+  createDraftFromPrediction,
+  findInvalidKeys,
+  mergeForecast,
+  setDraftPositionText,
+  validateTripName,
+} from '@seasick/core/logbook';
 
 import { COMPLETE_USER_DATA } from '../../support/user-data';
 import { BLANK_DRAFT, FORECAST, REQUEST, typeField } from './drafts';
@@ -47,7 +54,10 @@ describe('validation', () => {
 });
 
 test('a typed position discards the previous place name', () => {
-  expect(setDraftPositionText(BLANK_DRAFT, '50 30.0 N 000 30.0 W')).toMatchObject({ position: { lat: 50.5, lon: -0.5 }, place: null });
+  expect(setDraftPositionText(BLANK_DRAFT, '50 30.0 N 000 30.0 W')).toMatchObject({
+    position: { lat: 50.5, lon: -0.5 },
+    place: null,
+  });
 });
 
 describe('a draft from a prediction', () => {
@@ -60,7 +70,12 @@ describe('a draft from a prediction', () => {
       time: '2027-07-01T05:00:00.000Z',
       position: { lat: 50.77, lon: -1.3 },
       place: { placeName: 'Cowes', country: 'GB' },
-      inputs: { wavePeriodS: { value: 8 }, windSpeedMs: { value: 6.2 }, headingDeg: { value: 0 }, speedKn: { value: 0 } },
+      inputs: {
+        wavePeriodS: { value: 8 },
+        windSpeedMs: { value: 6.2 },
+        headingDeg: { value: 0 },
+        speedKn: { value: 0 },
+      },
       fetchOrigin: { credit: { name: 'Open-Meteo.com' } },
       isForecast: true,
       score: prediction.score,

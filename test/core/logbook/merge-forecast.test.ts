@@ -16,9 +16,21 @@ describe('mergeForecast', () => {
   test.each([
     ['fills and tags a blank field', BLANK_DRAFT, { value: 9, isFetched: true }],
     ['refreshes a fetched field', FETCHED_DRAFT, { value: 9, isFetched: true }],
-    ['refills a cleared field', typeField(FETCHED_DRAFT, 'windSpeedMs', ' '), { value: 9, isFetched: true }],
-    ['keeps a typed zero', typeField(FETCHED_DRAFT, 'windSpeedMs', '0'), { value: 0, isFetched: false }],
-    ['keeps invalid text', typeField(BLANK_DRAFT, 'windSpeedMs', '1.2.3'), { value: null, isFetched: false }],
+    [
+      'refills a cleared field',
+      typeField(FETCHED_DRAFT, 'windSpeedMs', ' '),
+      { value: 9, isFetched: true },
+    ],
+    [
+      'keeps a typed zero',
+      typeField(FETCHED_DRAFT, 'windSpeedMs', '0'),
+      { value: 0, isFetched: false },
+    ],
+    [
+      'keeps invalid text',
+      typeField(BLANK_DRAFT, 'windSpeedMs', '1.2.3'),
+      { value: null, isFetched: false },
+    ],
   ])('%s', (_, draft, expected) => {
     expect(getFieldState(mergeChanges(draft, { windSpeedMs: 9 }), 'windSpeedMs')).toEqual(expected);
   });
@@ -39,7 +51,11 @@ describe('mergeForecast', () => {
 
   describe('after a failure of the wave provider', () => {
     const time = '2027-07-01T09:00:00.000Z';
-    const draft = mergeChanges({ ...FETCHED_DRAFT, time }, { ...NULL_WAVES, unavailable: ['marine'] }, { ...REQUEST, time });
+    const draft = mergeChanges(
+      { ...FETCHED_DRAFT, time },
+      { ...NULL_WAVES, unavailable: ['marine'] },
+      { ...REQUEST, time },
+    );
 
     test('keeps the earlier waves', () => {
       expect(getFieldState(draft, 'waveHeightM')).toEqual({ value: 1.2, isFetched: true });
@@ -65,7 +81,10 @@ describe('isFetchOutdated', () => {
     [0.04, false],
     [0.05, true],
   ])('after a move of %s° north is %s', (offsetDeg, expected) => {
-    const draft = setDraftPosition(FETCHED_DRAFT, { lat: REQUEST.lat + offsetDeg, lon: REQUEST.lon });
+    const draft = setDraftPosition(FETCHED_DRAFT, {
+      lat: REQUEST.lat + offsetDeg,
+      lon: REQUEST.lon,
+    });
     expect(isFetchOutdated(draft)).toBe(expected);
   });
 

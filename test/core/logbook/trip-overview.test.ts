@@ -1,4 +1,4 @@
-import { getTripStatistics, isSunBelowHorizon, listCredits, listReadings } from '@seasick/core/logbook';
+import { getTripStatistics, isDaylight, listCredits, listReadings } from '@seasick/core/logbook';
 
 import { buildLogEntry } from '../../support/logbook-records';
 import { OPEN_METEO_ORIGIN } from '../../support/user-data';
@@ -9,8 +9,15 @@ test('entries on both sides of longitude 180 are 4.26 km apart', () => {
 });
 
 test('forecast entries do not count in the statistics', () => {
-  const entries = [buildLogEntry({ waveHeightM: 0 }), buildLogEntry({ isForecast: true, lat: 49, waveHeightM: 4, windSpeedMs: 20 })];
-  expect(getTripStatistics(entries)).toEqual({ distanceM: null, maxWaveHeightM: 0, maxWindSpeedMs: null });
+  const entries = [
+    buildLogEntry({ waveHeightM: 0 }),
+    buildLogEntry({ isForecast: true, lat: 49, waveHeightM: 4, windSpeedMs: 20 }),
+  ];
+  expect(getTripStatistics(entries)).toEqual({
+    distanceM: null,
+    maxWaveHeightM: 0,
+    maxWindSpeedMs: null,
+  });
 });
 
 test('a plot keeps a zero and skips a blank', () => {
@@ -27,8 +34,8 @@ test.each([
 });
 
 test.each([
-  [{ lat: 50.8, lon: -1.3 }, false],
-  [{ lat: -16.8, lon: 179.98 }, true],
-])('at 12:00 UTC, night at %j is %s', (position, expected) => {
-  expect(isSunBelowHorizon(position, Date.parse('2027-07-01T12:00Z'))).toBe(expected);
+  [{ lat: 50.8, lon: -1.3 }, true],
+  [{ lat: -16.8, lon: 179.98 }, false],
+])('at 12:00 UTC, daylight at %j is %s', (position, expected) => {
+  expect(isDaylight(position, Date.parse('2027-07-01T12:00Z'))).toBe(expected);
 });

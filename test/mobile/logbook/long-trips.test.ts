@@ -9,16 +9,20 @@ const listIds = (entries) => entries.map(({ id }) => id);
 test.each([
   [false, ['d', 'a', 'b', 'c']],
   [true, ['c', 'b', 'a', 'd']],
-])('pages split entries of the same time without loss (isNewestFirst: %s)', async (isNewestFirst, expectedIds) => {
-  const { database } = await openLogbook([
-    ...['b', 'c', 'a'].map((id) => buildLogEntry({ id })),
-    buildLogEntry({ id: 'd', time: '2027-06-01T00:00:00.000Z' }),
-  ]);
-  const listPage = (after) => listLogEntries(database, 'trip-1', { after, limit: 2, isNewestFirst });
-  const firstPage = await listPage(null);
-  const secondPage = await listPage(firstPage.at(-1));
-  expect(listIds([...firstPage, ...secondPage])).toEqual(expectedIds);
-});
+])(
+  'pages split entries of the same time without loss (isNewestFirst: %s)',
+  async (isNewestFirst, expectedIds) => {
+    const { database } = await openLogbook([
+      ...['b', 'c', 'a'].map((id) => buildLogEntry({ id })),
+      buildLogEntry({ id: 'd', time: '2027-06-01T00:00:00.000Z' }),
+    ]);
+    const listPage = (after) =>
+      listLogEntries(database, 'trip-1', { after, limit: 2, isNewestFirst });
+    const firstPage = await listPage(null);
+    const secondPage = await listPage(firstPage.at(-1));
+    expect(listIds([...firstPage, ...secondPage])).toEqual(expectedIds);
+  },
+);
 
 describe('sampleLogEntries', () => {
   test.each([0, 1, 10])('returns all of %i entries for a sample size of 10', async (entryCount) => {
@@ -36,7 +40,9 @@ describe('sampleLogEntries', () => {
       33: { windSpeedMs: 25 },
       61: { pressureHpa: 968 },
     };
-    const entries = buildVoyageEntries(100).map(({ time }, index) => buildLogEntry({ id: String(index), time, ...readingsByIndex[index] }));
+    const entries = buildVoyageEntries(100).map(({ time }, index) =>
+      buildLogEntry({ id: String(index), time, ...readingsByIndex[index] }),
+    );
     const { database } = await openLogbook(entries.reverse());
     const sample = await sampleLogEntries(database, 'trip-1', 4);
     expect(listIds(sample).map(Number)).toEqual([0, 7, 9, 25, 33, 50, 61, 75, 99]);

@@ -1,7 +1,11 @@
 import { getPlotPaths } from '../../../apps/mobile/src/features/logbook/trip/plot-geometry';
 
 function getLinePath(key, values, timesMs) {
-  const readings = values.map((value, index) => ({ value, timeMs: timesMs[index], isForecast: false }));
+  const readings = values.map((value, index) => ({
+    value,
+    timeMs: timesMs[index],
+    isForecast: false,
+  }));
   return getPlotPaths(key, readings, [timesMs[0], timesMs.at(-1)]).line;
 }
 

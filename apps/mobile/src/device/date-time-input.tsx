@@ -36,6 +36,7 @@ export function DateTimeInput({
       <Button
         icon={mode === 'date' ? Calendar : Clock}
         label={formatTime(clockTimeMs, mode, 0)}
+        hint={label}
         onPress={() => DateTimePickerAndroid.open(pickerProps)}
       />
     );

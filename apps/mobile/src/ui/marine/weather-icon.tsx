@@ -40,5 +40,7 @@ interface WeatherIconProps {
 }
 
 export function WeatherIcon({ kind, isNight, size }: WeatherIconProps): ReactNode {
-  return <Icon glyph={(isNight ? NIGHT_GLYPHS : WEATHER_GLYPHS)[kind]} color="action" size={size} />;
+  return (
+    <Icon glyph={(isNight ? NIGHT_GLYPHS : WEATHER_GLYPHS)[kind]} color="action" size={size} />
+  );
 }

@@ -5,7 +5,7 @@ import {
   type EntryDraft,
   validateTripName,
 } from '@seasick/core/logbook';
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +22,12 @@ type NewEntryParams = EntrySourceParams & { tripId?: string; newTripName?: strin
 export function NewEntryScreen(): ReactNode {
   const { t } = useTranslation();
   const { createId, getNowMs } = useServices();
-  const { tripId = '', newTripName = '', ...sourceParams } = useLocalSearchParams<NewEntryParams>();
+  // `useLocalSearchParams` decodes values a second time, which would alter a name that contains %.
+  const {
+    tripId = '',
+    newTripName = '',
+    ...sourceParams
+  }: NewEntryParams = useRoute().params ?? {};
   const tripQuery = useTrip(tripId);
   const sourceQuery = useEntrySource(sourceParams);
   const source = sourceQuery.data;

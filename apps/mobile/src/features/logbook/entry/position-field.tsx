@@ -5,6 +5,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { LocationFailureBanner } from '../../../map/location-failure-banner';
 import { PickPositionModal } from '../../../map/pick-position-modal';
@@ -62,6 +63,7 @@ export function PositionField({
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
+        style={styles.input}
         onChangeText={editText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -88,3 +90,6 @@ export function PositionField({
     </Column>
   );
 }
+
+// Latitude comes first in right-to-left languages too.
+const styles = StyleSheet.create({ input: { writingDirection: 'ltr' } });

@@ -1,4 +1,4 @@
-import { getWeatherKind, isSunBelowHorizon, type LogEntry } from '@seasick/core/logbook';
+import { getWeatherKind, isDaylight, type LogEntry } from '@seasick/core/logbook';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export const EntryRow = memo(function EntryRow({ entry, startsDay }: EntryRowPro
                 <Figure label={formatWeatherCode(wmoCode)} accessible={false}>
                   <WeatherIcon
                     kind={getWeatherKind(wmoCode)}
-                    isNight={isSunBelowHorizon(entry, timeMs)}
+                    isNight={!isDaylight(entry, timeMs)}
                     size={30}
                   />
                 </Figure>

@@ -22,7 +22,7 @@ export function PlotsCard({ entries }: { entries: LogEntry[] }): ReactNode {
   if (!first || !last || plots.length === 0) return null;
 
   return (
-    <Card testID="trip-plots" style={styles.card}>
+    <Card>
       {plots.map(({ key, readings }) => (
         <ReadingPlot
           key={key}
@@ -48,7 +48,11 @@ export function PlotsCard({ entries }: { entries: LogEntry[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.s },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.l },
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACE.l,
+    marginTop: -SPACE.s,
+  },
   axisLabel: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { getBeaufortForce } from '@seasick/core';
 import { getTripStatistics, type LogEntry } from '@seasick/core/logbook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,16 +47,30 @@ export function SummaryCard({
         <Statistic
           label={t('logbook.trip.maxWind')}
           value={formatQuantity('windSpeed', maxWindSpeedMs)}
+          suffix={t('logbook.trip.beaufortShort', { force: getBeaufortForce(maxWindSpeedMs) })}
         />
       )}
     </Card>
   );
 }
 
-function Statistic({ label, value }: { label: string; value: string }): ReactNode {
+interface StatisticProps {
+  label: string;
+  value: string;
+  suffix?: string;
+}
+
+function Statistic({ label, value, suffix }: StatisticProps): ReactNode {
   return (
     <View accessible style={styles.statistic}>
-      <Text variant="heading">{value}</Text>
+      <View style={styles.value}>
+        <Text variant="heading">{value}</Text>
+        {suffix !== undefined && (
+          <Text variant="caption" isBold>
+            {suffix}
+          </Text>
+        )}
+      </View>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
@@ -66,5 +81,6 @@ function Statistic({ label, value }: { label: string; value: string }): ReactNod
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   description: { width: '100%' },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.s },
   statistic: { flexGrow: 1, maxWidth: '100%' },
 });

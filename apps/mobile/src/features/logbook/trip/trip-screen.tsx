@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -58,7 +57,6 @@ export function TripScreen({ ExportButton }: TripScreenProps): ReactNode {
             {trip.entryCount > 0 && <ExportButton trip={trip} />}
             <Button
               variant="primary"
-              icon={Plus}
               label={t('logbook.trip.addEntry')}
               onPress={() => router.navigate({ pathname: '/entry', params: { tripId } })}
             />

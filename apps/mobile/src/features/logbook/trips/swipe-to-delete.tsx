@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -12,12 +12,14 @@ const ACTION_WIDTH = 104;
 interface SwipeToDeleteProps {
   /** Called when the row is released past half of the action's width. The row then closes. */
   onSwipe: () => void;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiping`: the release would otherwise count as one. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactNode {
   const { colors, direction } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   const renderAction = (): ReactNode => (
     <View aria-hidden style={styles.action}>
@@ -36,10 +38,12 @@ export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactN
         renderRightActions={direction === 'ltr' ? renderAction : undefined}
         overshootLeft={false}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableWillClose={() => setIsSwiping(false)}
         onSwipeableWillOpen={onSwipe}
         onSwipeableOpen={() => swipeable.current?.close()}
       >
-        <DirectionView direction={direction}>{children}</DirectionView>
+        <DirectionView direction={direction}>{children(isSwiping)}</DirectionView>
       </Swipeable>
     </DirectionView>
   );

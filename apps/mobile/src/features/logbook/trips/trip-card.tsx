@@ -13,7 +13,7 @@ import { useTripDescription } from '../use-trip-description';
 
 interface TripCardProps {
   trip: TripSummary;
-  onPress: () => void;
+  onPress?: () => void;
   /** Controls at the end of the card. */
   children?: ReactNode;
 }

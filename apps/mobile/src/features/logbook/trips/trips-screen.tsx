@@ -47,14 +47,16 @@ export function TripsScreen(): ReactNode {
           contentContainerStyle={SCREEN_CONTENT_STYLE}
           renderItem={({ item: trip }) => (
             <SwipeToDelete onSwipe={() => setTripToDelete(trip)}>
-              <TripCard trip={trip} onPress={() => openTrip(trip.id)}>
-                <IconButton
-                  variant="plain"
-                  icon={Trash}
-                  label={t('logbook.trips.delete', { name: trip.name })}
-                  onPress={() => setTripToDelete(trip)}
-                />
-              </TripCard>
+              {(isSwiping) => (
+                <TripCard trip={trip} onPress={isSwiping ? undefined : () => openTrip(trip.id)}>
+                  <IconButton
+                    variant="plain"
+                    icon={Trash}
+                    label={t('logbook.trips.delete', { name: trip.name })}
+                    onPress={() => setTripToDelete(trip)}
+                  />
+                </TripCard>
+              )}
             </SwipeToDelete>
           )}
           ListEmptyComponent={
