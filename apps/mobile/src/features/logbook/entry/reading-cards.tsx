@@ -1,4 +1,4 @@
-import { LOG_FIELD_KEYS, LOG_FIELDS, type LogFieldKey } from '@seasick/core';
+import { LOG_FIELD_KEYS, type LogFieldKey } from '@seasick/core';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
