@@ -1,15 +1,11 @@
-import { getPosition as getSunPosition } from 'suncalc';
-
 import type { ForecastHour, Outlook } from '../api/responses';
 import type { Boat } from '../boat';
 import { findHazards, findWeatherHazards, type Hazard } from '../comfort/hazards';
 import { type Comfort, predictComfort } from '../comfort/predict-comfort';
+import { isDaylight } from '../time/daylight';
 import { HOUR_MS } from '../time/durations';
 import { hasWaves, type Sea } from '../weather';
 import type { Stage } from './itinerary';
-
-/** The apparent altitude of the sun's centre when its upper limb touches the horizon. */
-const SUNSET_ALTITUDE_DEG = -0.35;
 
 /** One forecast hour on one stage. Without wave data, `sea` and `comfort` are null. */
 export interface StageHour {
@@ -66,13 +62,12 @@ function rateHour(
   boat: Boat,
 ): StageHour {
   const sea = forecast && hasWaves(forecast) ? forecast : null;
-  const sun = getSunPosition(new Date(timeMs), stage.position.lat, stage.position.lon);
   return {
     stage,
     timeMs,
     sea,
     comfort: sea && predictComfort(sea, boat),
     hazards: sea ? findHazards(sea, boat) : findWeatherHazards(forecast ?? {}),
-    isDaylight: sun.altitude > SUNSET_ALTITUDE_DEG,
+    isDaylight: isDaylight(stage.position, timeMs),
   };
 }
