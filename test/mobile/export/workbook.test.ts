@@ -74,6 +74,11 @@ test('sizes columns to their contents, up to a limit', async () => {
   expect(getWidth('Notes')).toBeLessThan(60);
 });
 
+test('makes a row tall enough for its lines of notes', async () => {
+  const { logSheet } = await exportEntries([{ notes: 'one' }, { notes: 'one\ntwo\nthree' }]);
+  expect([logSheet.getRow(2).height, logSheet.getRow(3).height]).toEqual([undefined, 48]);
+});
+
 test.each([
   'Weather data by Open-Meteo.com',
   '"hyperlink":"https://open-meteo.com/"',

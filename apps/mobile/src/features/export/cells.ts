@@ -1,12 +1,14 @@
 import { escapeCellText } from '@seasick/core/export';
 import type { CellObject } from 'xlsx';
 
-/** SheetJS writes no cell for undefined, so spreadsheet functions skip it. */
 export type Cell = CellObject | undefined;
+
+/** SheetJS writes no cell for undefined, so spreadsheet functions skip it. */
+export const BLANK_CELL: Cell = undefined;
 
 /** A string cell is never evaluated, even when it starts with "=". */
 export function createTextCell(text: string | null | undefined): Cell {
-  return text ? { t: 's', v: escapeCellText(text) } : undefined;
+  return text ? { t: 's', v: escapeCellText(text) } : BLANK_CELL;
 }
 
 export function createNumberCell(value: number, numberFormat: string): Cell {
@@ -14,5 +16,5 @@ export function createNumberCell(value: number, numberFormat: string): Cell {
 }
 
 export function createLinkCell(url: string | null): Cell {
-  return url === null ? undefined : { t: 's', v: escapeCellText(url), l: { Target: url } };
+  return url === null ? BLANK_CELL : { t: 's', v: escapeCellText(url), l: { Target: url } };
 }

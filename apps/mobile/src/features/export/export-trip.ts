@@ -18,7 +18,7 @@ const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadshee
 const PAGE_SIZE = 1000;
 /** The share of the progress bar that reading fills. The rest is SheetJS's one synchronous write. */
 const READ_PROGRESS_FRACTION = 0.8;
-const CREDIT_COLUMN_WIDTHS = [50, 50];
+const CREDIT_COLUMN_WIDTH = 120;
 
 interface ExportOptions {
   t: TFunction;
@@ -64,7 +64,7 @@ export async function exportTrip(
   const creditSheet = {
     name: t('export.credits.sheetName'),
     rows: createCreditRows(t, trip.name, [...creditByName.values()]),
-    columnWidths: CREDIT_COLUMN_WIDTHS,
+    columnWidths: [CREDIT_COLUMN_WIDTH],
   };
   return {
     name: createFileName(trip.name, nowMs, 'xlsx'),

@@ -137,7 +137,7 @@ function createOriginColumns(t: TFunction): LogColumn[] {
   ];
 }
 
-/** One i18next lookup costs more than all the other cells of a row. */
+/** i18next lookups are slow, and a long trip repeats the same few in every row. */
 function memoizeText<Key>(getText: (key: Key) => string): (key: Key) => string {
   const textByKey = new Map<Key, string>();
   return (key) => {

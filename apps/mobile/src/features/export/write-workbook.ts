@@ -1,9 +1,13 @@
-import { type AOA2SheetOpts, utils, type WorkSheet, write } from 'xlsx';
+import { type AOA2SheetOpts, type RowInfo, utils, type WorkSheet, write } from 'xlsx';
 
 import type { Cell } from './cells';
 
 /** Arrays of cells, in place of one property per cell. SheetJS's types omit this option. */
 const DENSE_SHEET: AOA2SheetOpts & { dense: boolean } = { dense: true };
+
+const LINE_HEIGHT_PT = 16;
+/** Excel's maximum. */
+const MAX_ROW_HEIGHT_PT = 409;
 
 interface Sheet {
   /** At most 31 characters, and none of `: \ / ? * [ ]`. */
@@ -28,6 +32,23 @@ function createWorksheet({ rows, columnWidths, hasFilter }: Sheet): WorkSheet {
   const worksheet = utils.aoa_to_sheet(rows, DENSE_SHEET);
   const range = worksheet['!ref'];
   worksheet['!cols'] = columnWidths.map((width) => ({ wch: width }));
+  worksheet['!rows'] = getRowHeights(rows);
   if (hasFilter && range) worksheet['!autofilter'] = { ref: range };
   return worksheet;
+}
+
+/** A sparse array. At the default height, a cell with line breaks shows only its last line. */
+function getRowHeights(rows: Cell[][]): RowInfo[] {
+  const heights: RowInfo[] = [];
+  rows.forEach((row, rowIndex) => {
+    const lineCount = Math.max(...row.map(countLines));
+    if (lineCount > 1) {
+      heights[rowIndex] = { hpt: Math.min(lineCount * LINE_HEIGHT_PT, MAX_ROW_HEIGHT_PT) };
+    }
+  });
+  return heights;
+}
+
+function countLines(cell: Cell): number {
+  return typeof cell?.v === 'string' ? cell.v.split('\n').length : 1;
 }
