@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openDatabaseWith } from '../mobile/backup/database-setup';
 import { buildLogEntry, buildTrip } from '../support/logbook-records';
+import { openMapDatabase } from '../support/map-database';
 import { buildBackupFile, COMPLETE_USER_DATA } from '../support/user-data';
 import { renderApp } from './render-app';
 
@@ -11,7 +12,7 @@ async function renderTab(tabName) {
     logEntries: [buildLogEntry()],
   });
   const fileService = { shareFile: jest.fn(), pickFile: jest.fn(), deleteSharedFiles: jest.fn() };
-  await renderApp({ openDatabase: async () => connection, fileService });
+  await renderApp({ openDatabase: async () => connection, openMapDatabase, fileService });
   fireEvent.press(screen.getByRole('tab', { name: tabName }));
   return { connection, fileService };
 }
