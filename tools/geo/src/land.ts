@@ -2,7 +2,7 @@ import { area } from '@turf/area';
 import type { GeometryCollection, MultiPolygon, Position } from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 
-import { MAX_LAND_LEVEL, TILE_BUFFER_PT, TILE_SIZE_PT } from '../../../packages/core/src/geo';
+import { TILE_BUFFER_PT, TILE_SIZE_PT } from '../../../packages/core/src/geo';
 import { readPackageJson } from './sources';
 import { encodeTile, type TileRow, walkTiles } from './tiles';
 
@@ -19,6 +19,7 @@ interface Resolution {
   minLakeArea: number;
 }
 
+const MAX_LAND_LEVEL = 7;
 const MIN_LAKE_AREA_M2 = 30e6;
 
 /** The deepest level is finer, because the app magnifies it for every zoom beyond. */

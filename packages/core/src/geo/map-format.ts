@@ -10,7 +10,6 @@ export const TILE_SIZE_PT = 256;
 /** Geometry extends this far past a tile's edge, so that strokes along the cut are not visible. */
 export const TILE_BUFFER_PT = 8;
 export const TILE_LAYER_NAME = 'areas';
-export const MAX_LAND_LEVEL = 7;
 export const COUNTRY_LEVEL = 6;
 export const MAX_ZOOM = 11;
 
@@ -30,7 +29,7 @@ export function getTileId({ level, column, row }: TileAddress): number {
   return 4 ** level + row * 2 ** level + column;
 }
 
-/** Places are clustered by (band, longitude), so a neighborhood is one or two range scans. */
+/** Places are clustered by (band, longitude), so a query reads only the bands it spans. */
 export function getLatitudeBand(lat: number): number {
   return Math.floor(lat);
 }

@@ -26,7 +26,7 @@ const paths = new LRUCache<number, string>({
   sizeCalculation: (path) => Math.max(path.length, 1),
 });
 
-/** Open sea, solid land and levels past `MAX_LAND_LEVEL` are not stored; the root always is. */
+/** Open sea, solid land and the deepest levels are not stored; the root always is. */
 async function findStoredAncestor(
   database: MapDatabase,
   address: TileAddress,
