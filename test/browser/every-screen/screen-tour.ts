@@ -4,9 +4,9 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../../dev/scripts/expo-cli';
 import { getDialogButton, pickBackupFile } from '../../support/restore-backup';
 import { buildBackupFile } from '../../support/user-data';
-import { fillFields, getButton, getText, pressButton, selectTab } from '../actions';
+import { fillFields, getButton, getField, getText, pressButton, selectTab } from '../actions';
 import { selectSimulation } from '../measure-actions';
-import { getBestWindow, pickPosition } from '../planning-actions';
+import { getBestWindow } from '../planning-actions';
 import { buildSampleData } from './sample-data';
 
 const CATALOG_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile/src/i18n/catalogs');
@@ -33,7 +33,8 @@ async function* visitPredict(page, t) {
   await pressButton(page, t('predict.pickOnMap'));
   await getButton(page, t('map.pinAtCenter')).waitFor();
   yield 'map';
-  await pickPosition(page, '50.64, -1.62');
+  await getField(page, t('map.search.label')).fill('50.64, -1.62');
+  await page.keyboard.press('Enter');
   await getButton(page, t('plan.saved.title')).waitFor();
   yield 'predict';
   await pressButton(page, t('plan.saved.title'));
