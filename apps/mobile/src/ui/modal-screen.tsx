@@ -16,7 +16,7 @@ export function ModalScreen(
       {/* A modal is its own native window, with its own insets. */}
       <SafeAreaProvider>
         <DirectionView direction={direction} style={StyleSheet.absoluteFill}>
-          <Screen {...props} />
+          <Screen isModal {...props} />
         </DirectionView>
       </SafeAreaProvider>
     </Modal>

@@ -19,6 +19,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** `fill` hands the whole area to a child that scrolls or pans by itself. */
   layout?: 'scroll' | 'fill';
+  /** A modal screen is a dialog, so the screen behind it stays the main landmark. */
+  isModal?: boolean;
   scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
@@ -29,6 +31,7 @@ export function Screen({
   headerActions,
   footer,
   layout = 'scroll',
+  isModal,
   scrollRef,
   children,
 }: ScreenProps): ReactNode {
@@ -42,7 +45,11 @@ export function Screen({
   };
 
   return (
-    <Column role="main" fills style={[safeArea, { backgroundColor: colors.background }]}>
+    <Column
+      role={isModal ? undefined : 'main'}
+      fills
+      style={[safeArea, { backgroundColor: colors.background }]}
+    >
       {/* Android draws edge to edge and does not resize the window, so both platforms need padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Row gap="xs" style={[styles.column, styles.header, onBack && styles.headerWithBack]}>

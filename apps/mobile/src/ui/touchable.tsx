@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type Role,
@@ -8,17 +9,28 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { detectStrayTap } from './double-tap';
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_SIZE } from './theme';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   role: Role;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, a thumb-sized target, and pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+  const controlId = useId();
+
+  function handlePress(event?: GestureResponderEvent): void {
+    // A press from a keyboard or a screen reader has no touch.
+    const touch = event?.nativeEvent.changedTouches?.[0];
+    if (!touch || !detectStrayTap(touch, controlId)) onPress?.();
+  }
+
   return (
     <Pressable
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

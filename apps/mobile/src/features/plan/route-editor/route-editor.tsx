@@ -19,11 +19,13 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TOUCH_SIZE } from '../../../ui/theme';
 import { UnsavedChangesGuard } from '../../../ui/unsaved-changes-guard';
+import { useIsKeyboardVisible } from '../../../ui/use-is-keyboard-visible';
 import { createRouteDraft, reduceRouteDraft, type RouteDraft } from './route-draft';
 import { SavePassageDialog } from './save-passage-dialog';
 
 export function RouteEditor({ passage }: { passage: Passage | null }): ReactNode {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [draft, dispatch] = useReducer(
     reduceRouteDraft,
     createRouteDraft(passage?.waypoints ?? []),
@@ -52,25 +54,28 @@ export function RouteEditor({ passage }: { passage: Passage | null }): ReactNode
           onPress={() => dispatch({ type: 'undone' })}
         />
       }
+      // The search results need the room that the keyboard leaves.
       footer={
-        <>
-          <RouteHint draft={draft} />
-          <ButtonRow>
-            {selectedIndex !== null && (
+        !isKeyboardVisible && (
+          <>
+            <RouteHint draft={draft} />
+            <ButtonRow>
+              {selectedIndex !== null && (
+                <Button
+                  variant="danger"
+                  label={t('passage.editor.remove')}
+                  onPress={() => dispatch({ type: 'removed' })}
+                />
+              )}
               <Button
-                variant="danger"
-                label={t('passage.editor.remove')}
-                onPress={() => dispatch({ type: 'removed' })}
+                variant="primary"
+                label={t('common.done')}
+                isDisabled={segments.length === 0}
+                onPress={() => setIsNaming(true)}
               />
-            )}
-            <Button
-              variant="primary"
-              label={t('common.done')}
-              isDisabled={segments.length === 0}
-              onPress={() => setIsNaming(true)}
-            />
-          </ButtonRow>
-        </>
+            </ButtonRow>
+          </>
+        )
       }
     >
       <PositionPicker

@@ -14,12 +14,14 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { MAX_PINNED_FONT_SCALE } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
+import { useIsKeyboardVisible } from '../../../ui/use-is-keyboard-visible';
 import { useSeaForm } from '../sea-form-context';
 import { TimeButtons } from './time-buttons';
 import { useForecastRequests } from './use-forecast-requests';
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [{ request, status, forecast }] = useSeaForm();
   const { pickSpot } = useForecastRequests();
   const isFocused = useIsFocused();
@@ -43,11 +45,14 @@ export function MapScreen(): ReactNode {
           </Column>
         )
       }
+      // The search results need the room that the keyboard leaves.
       footer={
-        <>
-          <ForecastSummary />
-          <TimeButtons />
-        </>
+        !isKeyboardVisible && (
+          <>
+            <ForecastSummary />
+            <TimeButtons />
+          </>
+        )
       }
     >
       <PositionPicker
