@@ -1,5 +1,16 @@
 import { type LogEntry, PLOTTED_KEYS } from '@seasick/core/logbook';
-import { and, asc, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  or,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 
 import type { Database } from './database';
 import { fromLogEntryRow } from './log-entry-row';
@@ -17,37 +28,48 @@ export async function sampleLogEntries(
   sampleSize: number,
 ): Promise<LogEntry[]> {
   const isInTrip = eq(logEntries.tripId, tripId);
-  const entryCount = await database.$count(logEntries, isInTrip);
-  const stride = Math.ceil(entryCount / sampleSize);
+  const stride = Math.ceil((await database.$count(logEntries, isInTrip)) / sampleSize);
 
-  const numbered = database
-    .select({
-      rowId: ROW_ID.as('row_id'),
-      ordinal: sql`row_number() over (order by ${logEntries.time}, ${logEntries.id})`.as('ordinal'),
-    })
-    .from(logEntries)
-    .where(isInTrip)
-    .as('numbered');
-  const spacedRowIds = database
-    .select({ rowId: numbered.rowId })
-    .from(numbered)
-    .where(sql`(${numbered.ordinal} - 1) % ${stride} = 0 or ${numbered.ordinal} = ${entryCount}`);
+  const selectFirstRowId = (order: SQL[], condition?: SQL): SQLWrapper =>
+    database
+      .select({ rowId: ROW_ID })
+      .from(logEntries)
+      .where(and(isInTrip, condition))
+      .orderBy(...order)
+      .limit(1);
 
-  const extremeRowIds = PLOTTED_KEYS.flatMap((key) =>
-    [asc, desc].map((order) =>
-      database
-        .select({ rowId: ROW_ID })
-        .from(logEntries)
-        .where(and(isInTrip, isNotNull(logEntries[key]), eq(logEntries.isForecast, false)))
-        .orderBy(order(logEntries[key]))
-        .limit(1),
-    ),
-  );
+  const lastRowId = selectFirstRowId([desc(logEntries.time), desc(logEntries.id)]);
+  const extremeRowIds = PLOTTED_KEYS.flatMap((key) => {
+    const isObserved = and(isNotNull(logEntries[key]), eq(logEntries.isForecast, false));
+    return [asc, desc].map((order) => selectFirstRowId([order(logEntries[key])], isObserved));
+  });
 
   const rows = await database
     .select()
     .from(logEntries)
-    .where(or(inArray(ROW_ID, spacedRowIds), inArray(ROW_ID, extremeRowIds)))
+    .where(
+      or(
+        inArray(ROW_ID, selectSpacedRowIds(tripId, stride, sampleSize)),
+        inArray(ROW_ID, [lastRowId, ...extremeRowIds]),
+      ),
+    )
     .orderBy(logEntries.time, logEntries.id);
   return rows.map(fromLogEntryRow);
+}
+
+/** Skips along the time index with OFFSET, which costs far less for each row than `row_number()`. */
+function selectSpacedRowIds(tripId: string, stride: number, sampleSize: number): SQL {
+  return sql`(
+    with recursive spaced(row_id) as (
+      select (select rowid from log_entries where trip_id = ${tripId} order by time, id limit 1)
+      union all
+      select (
+        select rowid from log_entries
+        where trip_id = ${tripId} and (time, id) >= (previous.time, previous.id)
+        order by time, id limit 1 offset ${stride}
+      )
+      from spaced join log_entries as previous on previous.rowid = spaced.row_id
+    )
+    select row_id from spaced limit ${sampleSize}
+  )`;
 }

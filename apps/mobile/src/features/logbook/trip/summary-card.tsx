@@ -11,13 +11,14 @@ import { Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
 import { useTripDescription } from '../use-trip-description';
 
-export function SummaryCard({
-  trip,
-  sample,
-}: {
+interface SummaryCardProps {
   trip: TripSummary;
   sample: LogEntry[];
-}): ReactNode {
+  /** Whether `sample` holds every entry of the trip. */
+  isComplete: boolean;
+}
+
+export function SummaryCard({ trip, sample, isComplete }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatter();
   const description = useTripDescription(trip);
@@ -26,7 +27,7 @@ export function SummaryCard({
   /** A track through only some of the entries gives a lower bound. */
   function formatDistance(trackLengthM: number): string {
     const distance = formatQuantity('distance', trackLengthM);
-    return sample.length < trip.entryCount ? t('logbook.trip.atLeast', { distance }) : distance;
+    return isComplete ? distance : t('logbook.trip.atLeast', { distance });
   }
 
   return (

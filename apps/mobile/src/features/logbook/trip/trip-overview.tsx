@@ -20,14 +20,17 @@ export const TripOverview = memo(function TripOverview({
   sample,
 }: TripOverviewProps): ReactNode {
   const { t } = useTranslation();
+  const isComplete = sample.length >= trip.entryCount;
+  // Dots on only some of the entries would suggest that there are no others.
+  const markedEntries = isComplete ? sample : [...sample.slice(0, 1), ...sample.slice(-1)];
   return (
     <>
-      <SummaryCard trip={trip} sample={sample} />
+      <SummaryCard trip={trip} sample={sample} isComplete={isComplete} />
       <MapView
         isStatic
         label={t('logbook.trip.map')}
         fitTo={sample}
-        markers={sample.map((entry) => ({
+        markers={markedEntries.map((entry) => ({
           id: entry.id,
           position: entry,
           isSelected: entry === sample.at(-1),
@@ -39,7 +42,7 @@ export const TripOverview = memo(function TripOverview({
         }))}
       />
       <PlotsCard entries={sample} />
-      {sample.length < trip.entryCount && (
+      {!isComplete && (
         <Text variant="caption" color="secondary">
           {t('logbook.trip.sampled')}
         </Text>
