@@ -127,12 +127,13 @@ function createOriginColumns(t: TFunction): LogColumn[] {
   const getFieldLabel = memoizeText((key: LogFieldKey) => t(`fields.labels.${key}`));
   return [
     {
-      header: t('export.columns.kind'),
-      getValue: ({ isForecast }) => (isForecast ? forecastLabel : observationLabel),
-    },
-    {
       header: t('export.columns.fetchedFields'),
       getValue: ({ fetchedFields }) => fetchedFields.map(getFieldLabel).join(separator),
+    },
+    // Never blank, so the long text before it cannot overflow into the notes column.
+    {
+      header: t('export.columns.kind'),
+      getValue: ({ isForecast }) => (isForecast ? forecastLabel : observationLabel),
     },
   ];
 }
