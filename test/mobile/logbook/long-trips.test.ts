@@ -1,7 +1,8 @@
 import { listLogEntries } from '../../../apps/mobile/src/data/log-entry-repository';
 import { sampleLogEntries } from '../../../apps/mobile/src/data/log-entry-sample';
-import { buildLogEntry } from '../../support/logbook-records';
+import { buildLogEntry, buildTrip } from '../../support/logbook-records';
 import { buildVoyageEntries } from '../../support/user-data';
+import { openDatabaseWith } from '../backup/database-setup';
 import { openLogbook } from './open-logbook';
 
 const listIds = (entries) => entries.map(({ id }) => id);
@@ -47,4 +48,14 @@ describe('sampleLogEntries', () => {
     const sample = await sampleLogEntries(database, 'trip-1', 4);
     expect(listIds(sample).map(Number)).toEqual([0, 7, 9, 25, 33, 50, 61, 75, 99]);
   });
+
+  test('covers a trip of over 2,000 entries without a gap', async () => {
+    const entries = buildVoyageEntries(2001);
+    const { database } = await openDatabaseWith({ trips: [buildTrip()], logEntries: entries });
+    const sampledIds = listIds(await sampleLogEntries(database, 'trip-1', 100));
+    const indexes = sampledIds.map((id) => listIds(entries).indexOf(id));
+    const gaps = [...indexes, 2000].map((index, position) => index - (indexes[position - 1] ?? 0));
+    expect(sampledIds.length).toBeLessThan(100);
+    expect(Math.max(...gaps)).toBeLessThan(50);
+  }, 30_000);
 });
