@@ -25,6 +25,8 @@ export interface TimeFormatter {
   formatTime: (timeMs: number, style: TimeStyle, utcOffsetMin?: number) => string;
   /** The same, followed by the offset: "Thu 1 Jul, 06:00 UTC+1". */
   formatZonedTime: (timeMs: number, style: TimeStyle, utcOffsetMin?: number) => string;
+  /** A chart axis label: "06" or "6 AM". */
+  formatHourOfDay: (hour: number) => string;
   /** "Fri 15:00–19:00", with a second weekday when the range crosses midnight. */
   formatTimeRange: (startMs: number, endMs: number) => string;
   /** The device's offset at that instant: "UTC+1". */
@@ -69,6 +71,9 @@ export function createTimeFormatter({
     formatTime,
     formatZonedTime: (timeMs, style, utcOffsetMin = getUtcOffsetMin(timeMs)) =>
       `${formatTime(timeMs, style, utcOffsetMin)} ${isolateLtr(formatUtcOffset(utcOffsetMin), direction)}`,
+    // Intl would append a word in some 24-hour locales: "06 Uhr".
+    formatHourOfDay: (hour) =>
+      uses24HourClock ? String(hour).padStart(2, '0') : formatTime(hour * HOUR_MS, 'hour', 0),
     formatTimeRange(startMs, endMs) {
       const start = formatTime(startMs, 'weekdayTime');
       const isSameDay = new Date(startMs).toDateString() === new Date(endMs).toDateString();

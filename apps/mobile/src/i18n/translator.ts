@@ -28,7 +28,7 @@ export function createTranslator(language: Language): i18n {
     lng: defaultLocale,
     fallbackLng: false,
     resources: {
-      [defaultLocale]: { translation: { ...loadCatalog('en'), ...loadCatalog(language) } },
+      [defaultLocale]: { translation: loadCatalog(language) },
     },
     initAsync: false,
     // React renders strings as text, so escaping would show as `&amp;`.

@@ -76,7 +76,8 @@ export function DayRow({ day, ratings, isExpanded, onPress }: DayRowProps): Reac
 
 export const DAY_COLUMNS = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  day: { width: 54 },
+  // Portuguese and Arabic do not abbreviate weekdays.
+  day: { width: 66 },
   bars: { flex: 1, flexDirection: 'row' },
   score: { width: 46, alignItems: 'flex-end' },
 });

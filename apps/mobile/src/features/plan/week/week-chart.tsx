@@ -1,4 +1,3 @@
-import { HOUR_MS } from '@seasick/core';
 import { listWeekDays, type Rating } from '@seasick/core/planning';
 import { type ComponentProps, Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +20,7 @@ interface WeekChartProps extends Pick<ComponentProps<typeof HourGrid>, 'getActio
 
 export function WeekChart({ title, ratings, nowMs, getAction }: WeekChartProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const { formatHourOfDay } = useFormatter();
   const [expandedDayMs, setExpandedDayMs] = useState<number | null>(null);
 
   return (
@@ -40,7 +39,7 @@ export function WeekChart({ title, ratings, nowMs, getAction }: WeekChartProps):
               allowFontScaling={false}
               style={styles.axisLabel}
             >
-              {formatTime(hour * HOUR_MS, 'hour', 0)}
+              {formatHourOfDay(hour)}
             </Text>
           ))}
           <View style={DAY_COLUMNS.score}>

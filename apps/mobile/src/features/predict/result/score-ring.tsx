@@ -74,8 +74,8 @@ export function ScoreRing({ score, color, label, children }: ScoreRingProps): Re
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, alignSelf: 'center', alignItems: 'center', paddingTop: 62 },
+  ring: { width: SIZE, alignSelf: 'center', alignItems: 'center', paddingTop: 58 },
   arcs: { position: 'absolute', top: 0 },
-  scale: { marginTop: -8 },
-  drawing: { marginTop: 6 },
+  scale: { marginTop: -2 },
+  drawing: { marginTop: 4 },
 });
