@@ -17,6 +17,7 @@ import { WristPointDrawing } from './drawings/wrist-point-drawing';
 import { FirstStepsCard } from './first-steps-card';
 import type { MedicineId } from './medicines/dosages';
 import { MedicineList } from './medicines/medicine-list';
+import { RadioScript } from './radio-script';
 
 /** The medicines whose cards cover use after nausea has begun. */
 const MEDICINE_IDS: MedicineId[] = ['dimenhydrinate', 'hyoscineTablets'];
@@ -24,7 +25,7 @@ const MEDICINE_IDS: MedicineId[] = ['dimenhydrinate', 'hyoscineTablets'];
 export function ReliefArticles(): ReactNode {
   const { t } = useTranslation();
   const articles = t('guide.relief', { returnObjects: true });
-  const { mayday, panPan, script } = articles.help;
+  const { mayday, panPan } = articles.help;
   const { recipe } = articles.diet;
   return (
     <>
@@ -32,7 +33,7 @@ export function ReliefArticles(): ReactNode {
       <Article icon={RadioTower} iconColor="error" text={articles.help}>
         <Callout tone="danger" title={mayday.title} items={mayday.signs} />
         <Callout tone="caution" title={panPan.title} items={panPan.signs} />
-        <Callout tone="info" title={script.title} items={script.lines} note={script.note} />
+        <RadioScript />
       </Article>
       <Article icon={AlarmSmoke} iconColor="error" text={articles.carbonMonoxide} />
       <Article icon={Eye} text={articles.behavior}>

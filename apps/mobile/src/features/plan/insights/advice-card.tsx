@@ -1,4 +1,4 @@
-import { type Boat, findHazards, type Sea } from '@seasick/core';
+import { type Boat, type Comfort, findHazards, type Sea } from '@seasick/core';
 import { findUsefulSlowdown, findUsefulTurn, rateTurn } from '@seasick/core/planning';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -30,6 +30,13 @@ export function AdviceCard({ sea, boat, onTry }: CourseCardProps): ReactNode {
   const wayBack = rateTurn(sea, boat, 180);
   const hasHazard = findHazards(sea, boat).length > 0;
 
+  function formatOutcome({ score, verdict }: Comfort): string {
+    return t('plan.advice.outcome', {
+      score: formatScore(score),
+      verdict: t(`comfort.verdicts.${verdict}`),
+    });
+  }
+
   return (
     <Card title={t('plan.advice.title')} icon={Lightbulb}>
       {!slowdown && !turn && (
@@ -43,7 +50,7 @@ export function AdviceCard({ sea, boat, onTry }: CourseCardProps): ReactNode {
               speed: formatQuantity('boatSpeed', slowdown.boat.speedKn),
               score: formatScore(slowdown.comfort.score),
             })}
-            subtitle={t(`comfort.verdicts.${slowdown.comfort.verdict}`)}
+            subtitle={formatOutcome(slowdown.comfort)}
             onPress={() => onTry(slowdown.boat)}
           />
         )}
@@ -54,7 +61,7 @@ export function AdviceCard({ sea, boat, onTry }: CourseCardProps): ReactNode {
               angle: formatQuantity('direction', Math.abs(turn.turnDeg)),
               score: formatScore(turn.comfort.score),
             })}
-            subtitle={t(`comfort.verdicts.${turn.comfort.verdict}`)}
+            subtitle={formatOutcome(turn.comfort)}
             onPress={() => onTry(turn.boat)}
           />
         )}
