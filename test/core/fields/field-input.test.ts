@@ -1,8 +1,11 @@
 import {
   getDisplayRange,
+  getDisplayUnit,
+  getInputDecimals,
   LOG_FIELDS,
   parseFieldText,
   PREDICT_FIELDS,
+  roundTo,
   stepFieldInput,
   validateFieldInput,
   WIND_UNITS,
@@ -65,4 +68,27 @@ test('an imperial height steps in half feet', () => {
     1.0668,
     9,
   );
+});
+
+describe('getInputDecimals', () => {
+  function getDisplayValue(key, storedValue, preferences) {
+    const unit = getDisplayUnit(LOG_FIELDS[key].quantity, preferences);
+    return roundTo(unit.fromStored(storedValue), getInputDecimals(storedValue, unit));
+  }
+
+  test.each([
+    ['windSpeedMs', '22,5', 22.5, METRIC],
+    ['pressureHpa', '1013,25', 1013.25, METRIC],
+    ['waveHeightM', '2.75', 2.75, IMPERIAL],
+  ])('%s typed as %s reopens as %d', (key, text, expected, preferences) => {
+    const { value } = parseFieldText(LOG_FIELDS[key], text, preferences);
+    expect(getDisplayValue(key, value, preferences)).toBe(expected);
+  });
+
+  test.each([
+    ['windSpeedMs', 6.2, 12, METRIC],
+    ['waveHeightM', 0.4, 1.3, IMPERIAL],
+  ])('%s of %d from another unit is rounded to %d', (key, storedValue, expected, preferences) => {
+    expect(getDisplayValue(key, storedValue, preferences)).toBe(expected);
+  });
 });

@@ -1,7 +1,9 @@
 import { clamp, roundTo, wrapDegrees } from '../numbers';
-import { getDisplayUnit, type UnitPreferences } from '../units/units';
+import { getDisplayUnit, type Unit, type UnitPreferences } from '../units/units';
 import type { Field } from './fields';
 import { parseDecimal } from './parse-decimal';
+
+const MAX_TYPED_DECIMALS = 2;
 
 /** The state of one numeric input. An unedited value stays exact through unit switches. */
 export interface FieldInput {
@@ -23,6 +25,13 @@ export function getDisplayRange(
     min: roundTo(unit.fromStored(field.min), 0),
     max: roundTo(unit.fromStored(field.max), 0),
   };
+}
+
+/** Keeps decimals that were typed: 22.5 kn reopens as 22.5, while 6.2 m/s still shows as 12 kn. */
+export function getInputDecimals(storedValue: number, unit: Unit): number {
+  const displayValue = unit.fromStored(storedValue);
+  const isExact = roundTo(displayValue, MAX_TYPED_DECIMALS) === roundTo(displayValue, 6);
+  return isExact ? MAX_TYPED_DECIMALS : unit.decimals;
 }
 
 export function parseFieldText(

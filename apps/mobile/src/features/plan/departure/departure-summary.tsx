@@ -1,4 +1,4 @@
-import { getDisplayedVerdict, getPositionKey, HOUR_MS } from '@seasick/core';
+import { getDisplayedVerdict, getPositionKey, HOUR_MS, roundToMinute } from '@seasick/core';
 import { getDurationH, type Rating, type Stage, type TripWindow } from '@seasick/core/planning';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -28,7 +28,7 @@ export function DepartureSummary({
   const { timeMs, worst } = departure;
   const outboundStages = isReturnTrip ? stages.slice(0, stages.length / 2) : stages;
   const formatElapsed = (elapsedH: number): string =>
-    formatZonedTime(timeMs + elapsedH * HOUR_MS, 'weekdayTime');
+    formatZonedTime(roundToMinute(timeMs + elapsedH * HOUR_MS), 'weekdayTime');
 
   return (
     <Card>
