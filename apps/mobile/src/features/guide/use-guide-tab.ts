@@ -1,6 +1,8 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { type RefObject, useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
+
+import { useRouteParams } from '../../services/navigation';
 
 export const GUIDE_TABS = ['prevent', 'relief'] as const;
 type GuideTab = (typeof GUIDE_TABS)[number];
@@ -14,7 +16,7 @@ interface GuideTabState {
 
 /** The selected tab, which a press or a link such as `/guide?tab=relief` changes. */
 export function useGuideTab(): GuideTabState {
-  const params = useLocalSearchParams<{ tab?: string }>();
+  const params = useRouteParams<{ tab?: string }>();
   const linkedTab = GUIDE_TABS.find((tab) => tab === params.tab);
   const [selectedTab, setSelectedTab] = useState(linkedTab ?? 'prevent');
   const scrollRef = useRef<ScrollView>(null);

@@ -1,11 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useRouteParams } from '../../../services/navigation';
 import { NewEntryScreen } from './new-entry-screen';
 import { StoredEntryScreen } from './stored-entry-screen';
 
 export function EntryScreen(): ReactNode {
-  const { entryId } = useLocalSearchParams<{ entryId?: string }>();
+  const { entryId } = useRouteParams<{ entryId?: string }>();
   return entryId === undefined ? (
     <NewEntryScreen />
   ) : (

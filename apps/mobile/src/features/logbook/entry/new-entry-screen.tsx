@@ -5,11 +5,10 @@ import {
   type EntryDraft,
   validateTripName,
 } from '@seasick/core/logbook';
-import { useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '../../../services/navigation';
+import { goBack, useRouteParams } from '../../../services/navigation';
 import { useServices } from '../../../services/services';
 import { QueryState } from '../../../ui/query-state';
 import { Screen } from '../../../ui/screen';
@@ -22,12 +21,7 @@ type NewEntryParams = EntrySourceParams & { tripId?: string; newTripName?: strin
 export function NewEntryScreen(): ReactNode {
   const { t } = useTranslation();
   const { createId, getNowMs } = useServices();
-  // `useLocalSearchParams` decodes values a second time, which would alter a name that contains %.
-  const {
-    tripId = '',
-    newTripName = '',
-    ...sourceParams
-  }: NewEntryParams = useRoute().params ?? {};
+  const { tripId = '', newTripName = '', ...sourceParams } = useRouteParams<NewEntryParams>();
   const tripQuery = useTrip(tripId);
   const sourceQuery = useEntrySource(sourceParams);
   const source = sourceQuery.data;

@@ -1,7 +1,8 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRouteParams } from '../../../services/navigation';
 import { Banner } from '../../../ui/banner';
 
 const VISIBLE_DURATION_MS = 5000;
@@ -12,7 +13,7 @@ type SavedParams = { saved?: string };
 export function SavedBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<{ setParams: (params: SavedParams) => void }>();
-  const isVisible = useLocalSearchParams<SavedParams>().saved === 'true';
+  const isVisible = useRouteParams<SavedParams>().saved === 'true';
 
   useEffect(() => {
     if (!isVisible) return;

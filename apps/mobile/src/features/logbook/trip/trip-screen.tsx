@@ -1,8 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRouteParams } from '../../../services/navigation';
 import type { TripSummary } from '../../../data/trip-repository';
 import { Button, IconButton } from '../../../ui/button';
 import { ButtonRow } from '../../../ui/layout';
@@ -24,7 +25,7 @@ function openTripsList(): void {
 
 export function TripScreen({ ExportButton }: TripScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { tripId } = useLocalSearchParams<{ tripId: string }>();
+  const { tripId } = useRouteParams<{ tripId: string }>();
   const tripQuery = useTrip(tripId);
   const [isRenaming, setIsRenaming] = useState(false);
   const trip = tripQuery.data;

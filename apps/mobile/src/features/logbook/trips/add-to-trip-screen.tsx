@@ -1,11 +1,11 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { goBack } from '../../../services/navigation';
+import { goBack, useRouteParams } from '../../../services/navigation';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { QueryState } from '../../../ui/query-state';
@@ -17,7 +17,7 @@ import { TripCard } from './trip-card';
 /** Asks which trip a prediction or measurement belongs to. It stores nothing itself. */
 export function AddToTripScreen(): ReactNode {
   const { t } = useTranslation();
-  const sourceParams = useLocalSearchParams<EntrySourceParams>();
+  const sourceParams = useRouteParams<EntrySourceParams>();
   const sourceQuery = useEntrySource(sourceParams);
   const tripsQuery = useTrips();
   const [isNaming, setIsNaming] = useState(false);

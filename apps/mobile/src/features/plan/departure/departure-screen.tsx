@@ -8,11 +8,10 @@ import {
   sampleRoute,
   type Stage,
 } from '@seasick/core/planning';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '../../../services/navigation';
+import { goBack, useRouteParams } from '../../../services/navigation';
 import { useBoat } from '../../../services/preferences';
 import { Banner } from '../../../ui/banner';
 import { HazardList } from '../../../ui/marine/hazard-list';
@@ -33,7 +32,7 @@ export function DepartureScreen(): ReactNode {
 }
 
 function LoadedDepartureScreen({ passage, outlooks }: LoadedPassage): ReactNode {
-  const { time = '' } = useLocalSearchParams<{ time?: string }>();
+  const { time = '' } = useRouteParams<{ time?: string }>();
   const [boat] = useBoat();
   const { weekHoursMs } = useWeekHours();
   const stages = useMemo(

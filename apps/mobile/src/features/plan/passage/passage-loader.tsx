@@ -1,11 +1,10 @@
 import type { OutlooksByPosition, Passage } from '@seasick/core/planning';
-import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findPassageOutlooks } from '../../../data/passage-outlook-repository';
 import { useDatabaseQuery } from '../../../services/database-hooks';
-import { goBack } from '../../../services/navigation';
+import { goBack, useRouteParams } from '../../../services/navigation';
 import { QueryState } from '../../../ui/query-state';
 import { Screen } from '../../../ui/screen';
 import { usePassage } from './use-passage';
@@ -18,7 +17,7 @@ export interface LoadedPassage {
 /** Renders `Content` for the passage in the route's `id`, or says why it cannot. */
 export function PassageLoader({ Content }: { Content: ComponentType<LoadedPassage> }): ReactNode {
   const { t } = useTranslation();
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const { id = '' } = useRouteParams<{ id?: string }>();
   const passageQuery = usePassage(id);
   const outlooksQuery = useDatabaseQuery(['outlooks', id], (database) =>
     findPassageOutlooks(database, id),

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '../../../services/navigation';
+import { goBack, useRouteParams } from '../../../services/navigation';
 import { QueryState } from '../../../ui/query-state';
 import { Screen } from '../../../ui/screen';
 import { usePassage } from '../passage/use-passage';
@@ -11,7 +10,7 @@ import { RouteEditor } from './route-editor';
 /** Edits the passage `id`, or draws a new one. */
 export function RouteEditorScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const { id = '' } = useRouteParams<{ id?: string }>();
   const query = usePassage(id);
   if (id === '' || query.data) return <RouteEditor passage={query.data ?? null} />;
   return (

@@ -1,6 +1,8 @@
 import { parseDecimal, type Spot } from '@seasick/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useMemo } from 'react';
+
+import { useRouteParams } from '../../../services/navigation';
 
 export function openWeek({ lat, lon, placeName, country }: Spot): void {
   router.navigate({
@@ -16,7 +18,7 @@ export function openWeek({ lat, lon, placeName, country }: Spot): void {
 
 /** Null when the link holds no valid position. */
 export function useWeekSpot(): Spot | null {
-  const params = useLocalSearchParams<Partial<Record<keyof Spot, string>>>();
+  const params = useRouteParams<Partial<Record<keyof Spot, string>>>();
   const lat = parseDecimal(String(params.lat));
   const lon = parseDecimal(String(params.lon));
   const placeName = params.placeName || null;

@@ -1,9 +1,9 @@
 import { findHazards, getPredictedSea, type Prediction } from '@seasick/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '../../../services/navigation';
+import { goBack, useRouteParams } from '../../../services/navigation';
 import { usePrediction } from '../../../services/predictions';
 import { useBoat } from '../../../services/preferences';
 import { Button } from '../../../ui/button';
@@ -25,7 +25,7 @@ interface ResultScreenProps {
 
 export function ResultScreen({ Insights }: ResultScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { id = '', unsaved } = useLocalSearchParams<{ id?: string; unsaved?: string }>();
+  const { id = '', unsaved } = useRouteParams<{ id?: string; unsaved?: string }>();
   const query = usePrediction(id);
   const prediction = query.data;
   const header = { title: t('result.title'), onBack: () => goBack('/') };
