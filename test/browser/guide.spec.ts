@@ -120,6 +120,21 @@ test.describe('articles', () => {
   });
 });
 
+for (const [locale, articleTitle] of [
+  ['en-GB', /^Call for help/],
+  ['de-DE', /^Hilfe rufen/],
+]) {
+  test.describe(`in ${locale}`, () => {
+    test.use({ locale });
+
+    test('the English radio script is shown once', async ({ page }) => {
+      await page.goto('/guide?tab=relief');
+      await pressButton(page, articleTitle);
+      await expect(getText(page, 'My position is (position).')).toHaveCount(1);
+    });
+  });
+}
+
 test.describe('font size', () => {
   test('A− stops at 16 pt', async ({ page }) => {
     await page.goto('/guide');

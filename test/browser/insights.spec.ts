@@ -44,7 +44,7 @@ test('a low score with few sick is explained', async ({ page }) => {
 
 test('advice opens the Result that it promised', async ({ page }) => {
   await calculateComfort(page, HEAD_SEA);
-  await pressButton(page, /^Slow to 3\skn for 6.2/);
+  await pressButton(page, /^Slow to 3\skn for 6.2 Comfort 6.2 out of 10: Pleasant ride/);
   await expect(getScore(page)).toHaveText('6.2');
 });
 

@@ -1,5 +1,6 @@
-import { getButton, getText, pressButton, selectTab } from './actions';
+import { fillFields, getButton, getText, pressButton, selectTab } from './actions';
 import { expect, test } from './fixtures';
+import { COWES_TEXT, getEntryRows, saveEntry } from './logbook-actions';
 import { measureMotion, selectSimulation } from './measure-actions';
 
 const EMPTY_HISTORY = 'Measurements that you save appear here.';
@@ -128,5 +129,10 @@ test('deleting the measurement on screen removes its row and its card', async ({
 test('a saved measurement can be added to a trip', async ({ page }) => {
   await saveMeasurement(page, 'table', 'Fine');
   await pressButton(page, 'Add to a trip');
-  await expect(page).toHaveURL(/\/add-to-trip\?measurementId=[\w-]+$/);
+  await pressButton(page, 'New trip');
+  await fillFields(page, { 'Trip name': 'Solent weekend' });
+  await pressButton(page, 'Continue');
+  await fillFields(page, { Position: COWES_TEXT });
+  await saveEntry(page);
+  await expect(getEntryRows(page)).toContainText('Measured: Calm');
 });

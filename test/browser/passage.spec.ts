@@ -58,7 +58,7 @@ test('a later departure shows the gale, its worst stretch, the arrival and who w
   await pressButton(page, /^Wed,? 9 Jun/);
   await pressButton(page, /^Wed 07:00\./);
   await expect(page.getByRole('alert')).toContainText(['Gale', 'Heavy seas']);
-  await expect(getText(page, /worst stretch: near .+, around Wed 16:00/)).toBeVisible();
+  await expect(getText(page, /worst stretch, near .+, around Wed 16:00/)).toBeVisible();
   await expect(getText(page, 'Wed 16:00 UTC')).toBeVisible();
   await expect(getText(page, /^About 1 in \d+ would be sick on this passage$/)).toBeVisible();
 });

@@ -1,0 +1,17 @@
+import { LANGUAGES } from '@seasick/core';
+import { parsePosition } from '@seasick/core/geo';
+
+import { searchPlaces } from '../../../apps/mobile/src/map/data/gazetteer';
+import { openMapDatabase } from '../../support/map-database';
+import { readSection } from './catalog-files';
+
+const TOLERANCE_DEG = 0.2;
+
+test.each(LANGUAGES)('%s finds its example place at its example position', async (language) => {
+  const { placeholder } = readSection(language, 'map').map.search;
+  const [placeName] = placeholder.match(/\p{Letter}+/u);
+  const { position } = parsePosition(placeholder.match(/\d.*[EW]/)[0]);
+  const [place] = await searchPlaces(await openMapDatabase(), placeName);
+  expect(Math.abs(place.lat - position.lat)).toBeLessThan(TOLERANCE_DEG);
+  expect(Math.abs(place.lon - position.lon)).toBeLessThan(TOLERANCE_DEG);
+});
