@@ -57,8 +57,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/adaptive-icon-monochrome.png',
       backgroundColor: COLORS.light.background,
     },
-    // Without it, expo-sensors delivers about 5 Hz on Android 12 and later.
-    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    permissions: [
+      // Without it, expo-sensors delivers about 5 Hz on Android 12 and later.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      // Without it, the vibration that ends a measurement throws a SecurityException.
+      'android.permission.VIBRATE',
+    ],
     // Expo's template and the libraries' manifests declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_NETWORK_STATE',

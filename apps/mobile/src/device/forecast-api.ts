@@ -35,6 +35,8 @@ export function createForecastApi({
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await client.raw<unknown>(path, { query, signal: controller.signal });
+      // On Android, Expo's fetch resolves with the partial body after an abort.
+      if (controller.signal.aborted) return TIMEOUT_RESPONSE;
       return { status: response.status, body: response._data };
     } catch {
       if (controller.signal.aborted) return TIMEOUT_RESPONSE;
