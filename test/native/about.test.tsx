@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { getTab } from './actions';
 import { renderApp } from './render-app';
 
 async function openAbout() {
   await renderApp({ appVersion: '1.2.0 (34)' });
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  fireEvent.press(getTab('Settings'));
   fireEvent.press(await screen.findByRole('button', { name: /^About/ }));
   await screen.findByRole('heading', { name: 'What leaves your phone' });
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getTab } from './actions';
 import { renderApp } from './render-app';
 
 const mockRenderError = new Error('Render failed');
@@ -14,7 +15,7 @@ async function openBrokenScreen() {
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
   const services = await renderApp();
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  fireEvent.press(getTab('Settings'));
   await screen.findByText('Something went wrong');
   return services;
 }

@@ -4,6 +4,7 @@ import { openDatabaseWith } from '../mobile/backup/database-setup';
 import { buildLogEntry, buildTrip } from '../support/logbook-records';
 import { openMapDatabase } from '../support/map-database';
 import { buildBackupFile, COMPLETE_USER_DATA } from '../support/user-data';
+import { getTab, pressButton } from './actions';
 import { renderApp } from './render-app';
 
 async function renderTab(tabName) {
@@ -13,13 +14,8 @@ async function renderTab(tabName) {
   });
   const fileService = { shareFile: jest.fn(), pickFile: jest.fn(), deleteSharedFiles: jest.fn() };
   await renderApp({ openDatabase: async () => connection, openMapDatabase, fileService });
-  fireEvent.press(screen.getByRole('tab', { name: tabName }));
+  fireEvent.press(getTab(tabName));
   return { connection, fileService };
-}
-
-/** A dialog's button follows the screen's button of the same name. */
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 test('a double tap on Export XLSX opens one share sheet', async () => {

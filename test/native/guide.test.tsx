@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { openSqlite } from '../support/sqlite';
+import { getTab } from './actions';
 import { renderApp } from './render-app';
 
 function openLink(href) {
@@ -10,7 +11,7 @@ function openLink(href) {
 }
 
 function selectTab(name) {
-  return act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+  return act(async () => fireEvent.press(getTab(name)));
 }
 
 test('a link selects its tab while the guide is mounted', async () => {
@@ -18,7 +19,7 @@ test('a link selects its tab while the guide is mounted', async () => {
   await openLink('/guide?tab=relief');
   await selectTab('Settings');
   await openLink('/guide?tab=prevent');
-  expect(screen.getByRole('tab', { name: 'Prevent' })).toBeSelected();
+  expect(getTab('Prevent')).toBeSelected();
 });
 
 test('a repeated link overrides a tab that was pressed in between', async () => {
@@ -27,7 +28,7 @@ test('a repeated link overrides a tab that was pressed in between', async () => 
   await selectTab('Prevent');
   await selectTab('Settings');
   await openLink('/guide?tab=relief');
-  expect(screen.getByRole('tab', { name: 'Relief' })).toBeSelected();
+  expect(getTab('Relief')).toBeSelected();
 });
 
 test('a link to the selected tab scrolls to the top', async () => {
@@ -45,7 +46,7 @@ test('returning through the tab bar does not apply an earlier link again', async
   await selectTab('Prevent');
   await selectTab('Settings');
   await selectTab('Guide');
-  expect(screen.getByRole('tab', { name: 'Prevent' })).toBeSelected();
+  expect(getTab('Prevent')).toBeSelected();
 });
 
 test('A+ stores the font step', async () => {

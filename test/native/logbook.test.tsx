@@ -8,12 +8,8 @@ import { DateTimeInput } from '../../apps/mobile/src/device/date-time-input';
 import { openMapDatabase } from '../support/map-database';
 import { openSqlite } from '../support/sqlite';
 import { COMPLETE_USER_DATA } from '../support/user-data';
+import { fillField, getTab, pressButton } from './actions';
 import { renderApp } from './render-app';
-
-// Metro loads this entry's source. Its CommonJS build, which Jest would load, has no worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 // Its Android modules throw at import without a native binary.
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -24,14 +20,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 const TYPED_POSITION = '50 46.5 N 1 18 W';
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function openNewEntry(serviceOverrides = {}) {
   const connection = await openSqlite();
   await renderApp({
@@ -40,7 +28,7 @@ async function openNewEntry(serviceOverrides = {}) {
     DateTimeInput,
     ...serviceOverrides,
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Logbook' }));
+  fireEvent.press(getTab('Logbook'));
   await pressButton('New trip');
   fillField('Trip name', 'Solent weekend');
   await pressButton('Create');

@@ -5,22 +5,15 @@ import { AccessibilityInfo, AppState, Platform, Vibration } from 'react-native';
 
 import { motionMeter } from '../../apps/mobile/src/device/motion-meter';
 import { openSqlite } from '../support/sqlite';
+import { recordMotion, SCREEN_UP_Z } from './accelerometer';
+import { getTab } from './actions';
 import { renderApp } from './render-app';
 
-jest.mock('expo-sensors', () => ({
-  Accelerometer: {
-    isAvailableAsync: jest.fn(async () => true),
-    setUpdateInterval: jest.fn(),
-    addListener: jest.fn(() => ({ remove: jest.fn() })),
-  },
-}));
 jest.mock('expo-keep-awake', () => ({
   ...jest.requireActual('expo-keep-awake'),
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(async () => undefined),
 }));
-
-const SCREEN_UP_Z = Platform.select({ ios: -1, android: 1 });
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -28,18 +21,9 @@ const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name 
 async function openMeasureTab() {
   const connection = await openSqlite();
   await renderApp({ motionMeter, openDatabase: async () => connection });
-  fireEvent.press(screen.getByRole('tab', { name: 'Measure' }));
+  fireEvent.press(getTab('Measure'));
   await screen.findByText('Measurements that you save appear here.');
   return connection;
-}
-
-function recordAtRest(durationS, z = SCREEN_UP_Z) {
-  pressButton('Start');
-  const [listener] = Accelerometer.addListener.mock.lastCall;
-  act(() => {
-    for (let index = 0; index <= durationS * 50; index++)
-      listener({ timestamp: 5000 + index / 50, x: 0, y: 0, z });
-  });
 }
 
 function changeAppState(appState) {
@@ -51,13 +35,13 @@ beforeEach(() => jest.clearAllMocks());
 
 test('a phone at rest is flat and green in this platform’s axis sign', async () => {
   await openMeasureTab();
-  recordAtRest(10);
+  recordMotion(10);
   expect(screen.getByLabelText('Live G meter: 1.00 g, Steady')).toBeVisible();
 });
 
 test('a phone at rest is announced as calm', async () => {
   await openMeasureTab();
-  recordAtRest(32);
+  recordMotion(32);
   pressButton('Fine');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringMatching(/^Calm\. Hardly any motion/),
@@ -66,7 +50,7 @@ test('a phone at rest is announced as calm', async () => {
 
 test('a phone lying face down is not flat', async () => {
   await openMeasureTab();
-  recordAtRest(3, -SCREEN_UP_Z);
+  recordMotion(3, () => -SCREEN_UP_Z);
   expect(screen.getByText('Lay phone flat')).toBeVisible();
 });
 
@@ -81,27 +65,27 @@ test('requests an interval that reaches 50 Hz on this platform', async () => {
 test('vibrates at the end of a run', async () => {
   const vibrate = jest.spyOn(Vibration, 'vibrate');
   await openMeasureTab();
-  recordAtRest(32);
+  recordMotion(32);
   expect(vibrate).toHaveBeenCalledTimes(1);
 });
 
 test('releases the accelerometer and the wake lock at the end of a run', async () => {
   await openMeasureTab();
-  recordAtRest(32);
+  recordMotion(32);
   expect(Accelerometer.addListener.mock.results[0].value.remove).toHaveBeenCalled();
   expect(deactivateKeepAwake).toHaveBeenCalledWith(...activateKeepAwakeAsync.mock.lastCall);
 });
 
 test('discards a run when the app goes to the background', async () => {
   await openMeasureTab();
-  recordAtRest(10);
+  recordMotion(10);
   changeAppState('background');
   expect(screen.getByText('Measurement discarded')).toBeVisible();
 });
 
 test('continues a run while the app is inactive', async () => {
   await openMeasureTab();
-  recordAtRest(10);
+  recordMotion(10);
   changeAppState('inactive');
   expect(screen.getByRole('timer')).toHaveTextContent(/^22/);
 });
@@ -114,7 +98,7 @@ test('disables Start on a phone without an accelerometer', async () => {
 
 test('keeps the result after a failed save, so that a second attempt stores it', async () => {
   const connection = await openMeasureTab();
-  recordAtRest(32);
+  recordMotion(32);
   pressButton('Sick');
   await connection.execute('PRAGMA query_only = ON');
   pressButton('Save measurement');

@@ -39,7 +39,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       role="navigation"
       style={[
         styles.bar,
-        { backgroundColor: colors.card, borderColor: colors.outline, paddingBottom: insets.bottom },
+        {
+          backgroundColor: colors.card,
+          borderColor: colors.outline,
+          paddingBottom: insets.bottom,
+          paddingHorizontal: Math.max(insets.left, insets.right),
+        },
       ]}
     >
       <View role="tablist" style={styles.tabs}>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from './button';
 import { Card } from './card';
 import { ButtonRow, DirectionView } from './layout';
+import { Modal } from './modal';
 import { Text } from './text';
 import { SPACE, useTheme } from './theme';
 
@@ -41,7 +42,7 @@ export function Dialog({
   }
 
   return (
-    <Modal transparent animationType="fade" aria-label={title} onRequestClose={cancelUnlessBusy}>
+    <Modal transparent aria-label={title} onRequestClose={cancelUnlessBusy}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.backdrop}>
           <DirectionView direction={direction} style={styles.dialog}>

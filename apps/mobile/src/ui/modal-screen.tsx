@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DirectionView } from './layout';
+import { Modal } from './modal';
 import { Screen } from './screen';
 import { useTheme } from './theme';
 
@@ -12,7 +13,7 @@ export function ModalScreen(
 ): ReactNode {
   const { direction } = useTheme();
   return (
-    <Modal animationType="fade" aria-label={props.title} onRequestClose={props.onBack}>
+    <Modal aria-label={props.title} onRequestClose={props.onBack}>
       {/* A modal is its own native window, with its own insets. */}
       <SafeAreaProvider>
         <DirectionView direction={direction} style={StyleSheet.absoluteFill}>

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
 import { EmptyState } from './empty-state';
@@ -12,13 +12,11 @@ import { SPACE, useTheme } from './theme';
 export function LoadingState(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // On phones, ActivityIndicator ignores `aria-label`.
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.action}
-      style={styles.spinner}
-    />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.spinner}>
+      <ActivityIndicator aria-hidden size="large" color={colors.action} />
+    </View>
   );
 }
 
@@ -49,4 +47,6 @@ export function QueryState({ query }: { query: UseQueryResult }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: SPACE.xl } });
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: SPACE.xl },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { BACK_GLYPHS } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, SPACE, TOUCH_SIZE, useTheme } from './theme';
+import { useRevealFocusedInput } from './use-reveal-focused-input';
 
 interface ScreenProps {
   title: string;
@@ -21,7 +22,6 @@ interface ScreenProps {
   layout?: 'scroll' | 'fill';
   /** A modal screen is a dialog, so the screen behind it stays the main landmark. */
   isModal?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -32,12 +32,13 @@ export function Screen({
   footer,
   layout = 'scroll',
   isModal,
-  scrollRef,
   children,
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const { colors, direction } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  const revealFocusedInput = useRevealFocusedInput(scrollRef);
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -78,6 +79,7 @@ export function Screen({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
+            onContentSizeChange={revealFocusedInput}
             contentContainerStyle={SCREEN_CONTENT_STYLE}
           >
             {children}

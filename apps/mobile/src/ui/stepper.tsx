@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { LiveText } from './live-text';
 import { Text } from './text';
 
 interface StepButtonsProps {
@@ -50,11 +51,11 @@ export function Stepper({ label, values, value, formatValue, onChange }: Stepper
   const higherValue = values.find((candidate) => candidate > value) ?? value;
   return (
     <Row gap="xs">
-      <Column fills accessible aria-live="polite">
+      <Column fills accessible>
         <Text variant="caption" isBold>
           {label}
         </Text>
-        <Text variant="heading">{formatValue(value)}</Text>
+        <LiveText variant="heading">{formatValue(value)}</LiveText>
       </Column>
       <StepButtons
         label={label}

@@ -1,6 +1,7 @@
 import { type ReactNode, useId } from 'react';
 import {
   type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type Role,
@@ -18,8 +19,11 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+// iOS has no trait for `tab`, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** The base of every control: a role, a thumb-sized target, and pressed and disabled states. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({ role, style, onPress, ...props }: TouchableProps): ReactNode {
   const controlId = useId();
 
   function handlePress(event?: GestureResponderEvent): void {
@@ -30,6 +34,7 @@ export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNo
 
   return (
     <Pressable
+      role={role === 'tab' ? TAB_ROLE : role}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
