@@ -121,3 +121,12 @@ test('a reopened entry shows what was just saved', async ({ page }) => {
   await getEntryRows(page).click();
   await expect(getField(page, 'Notes')).toHaveValue('Dolphins');
 });
+
+test('a reopened entry shows the decimals that were typed', async ({ page }) => {
+  await openNewEntry(page);
+  await fillFields(page, { Position: COWES_TEXT, 'Wind speed': '22,5', Pressure: '1013,5' });
+  await saveEntry(page);
+  await getEntryRows(page).click();
+  await expect(getField(page, 'Wind speed')).toHaveValue('22.5');
+  await expect(getField(page, 'Pressure')).toHaveValue('1013.5');
+});

@@ -86,3 +86,17 @@ test.each([
 ])('%d hours shows as %s', (durationH, expected) => {
   expect(buildFormatter('en').formatDuration(durationH)).toBe(expected);
 });
+
+test('a 12-hour range cannot wrap before its last AM', () => {
+  const formatter = buildFormatter('en', { languageTags: ['en-US'], uses24HourClock: false });
+  const [startMs, endMs] = [9, 11].map((hour) => new Date(2027, 0, 10, hour).getTime());
+  expect(formatter.formatTimeRange(startMs, endMs)).toMatch(/–11:00[\u00a0\u202f]AM$/);
+});
+
+test('a range ends at the same minute as its duration', () => {
+  const formatter = buildFormatter('en');
+  const startMs = new Date(2027, 0, 10, 13).getTime();
+  const durationH = 3.065;
+  expect(formatter.formatDuration(durationH)).toBe('3 h 4 min');
+  expect(formatter.formatTimeRange(startMs, startMs + durationH * 3_600_000)).toMatch(/–16:04$/);
+});

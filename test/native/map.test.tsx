@@ -4,8 +4,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { openMapDatabase } from '../support/map-database';
 import { renderApp } from './render-app';
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+function buildTouchEvent(timestamp) {
+  return { nativeEvent: { changedTouches: [{ pageX: 195, pageY: 170, timestamp }] } };
+}
+
+function pressButton(name, event) {
+  fireEvent.press(screen.getByRole('button', { name }), event);
 }
 
 function submitSearch(text) {
@@ -15,10 +19,10 @@ function submitSearch(text) {
 }
 
 /** The returned `getForecast` never settles, so the map stays open after a pick. */
-async function openMap(serviceOverrides = {}) {
+async function openMap(serviceOverrides = {}, pressEvent?) {
   const getForecast = jest.fn(() => new Promise(jest.fn()));
   await renderApp({ openMapDatabase, weatherSource: { getForecast }, ...serviceOverrides });
-  pressButton('Pick on map');
+  pressButton('Pick on map', pressEvent);
   fireEvent(await screen.findByTestId('map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 500 } },
   });
@@ -31,6 +35,21 @@ test('a tap picks the position under the finger', async () => {
   // The map opens on 35°N 15°W with a world of 1,024 points, in which 128 points are 45°.
   act(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 195 - 128, y: 250 }]));
   expect(await screen.findByLabelText('Pin at 35°00.0′N 060°00.0′W')).toBeVisible();
+});
+
+test('the second half of a double tap on Pick on map drops no pin', async () => {
+  const getForecast = await openMap({}, buildTouchEvent(0));
+  const label = await screen.findByText('North Atlantic', { includeHiddenElements: true });
+  for (const [timestamp, x] of [
+    [150, 195],
+    [2000, 195 - 128],
+  ]) {
+    fireEvent(label, 'touchStart', buildTouchEvent(timestamp));
+    act(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ x, y: 250 }]));
+    await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  }
+  await screen.findByLabelText('Pin at 35°00.0′N 060°00.0′W');
+  expect(getForecast).toHaveBeenCalledTimes(1);
 });
 
 test('a typed position is picked even if the map database cannot be opened', async () => {

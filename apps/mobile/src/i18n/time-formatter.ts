@@ -1,4 +1,11 @@
-import { DAY_MS, formatUtcOffset, getUtcOffsetMin, HOUR_MS, MINUTE_MS } from '@seasick/core';
+import {
+  DAY_MS,
+  formatUtcOffset,
+  getUtcOffsetMin,
+  HOUR_MS,
+  MINUTE_MS,
+  roundToMinute,
+} from '@seasick/core';
 
 import { type FormatContext, isolateLtr } from './format-context';
 
@@ -74,11 +81,13 @@ export function createTimeFormatter({
     // Intl would append a word in some 24-hour locales: "06 Uhr".
     formatHourOfDay: (hour) =>
       uses24HourClock ? String(hour).padStart(2, '0') : formatTime(hour * HOUR_MS, 'hour', 0),
-    formatTimeRange(startMs, endMs) {
+    formatTimeRange(startMs, exactEndMs) {
+      const endMs = roundToMinute(exactEndMs);
       const start = formatTime(startMs, 'weekdayTime');
       const isSameDay = new Date(startMs).toDateString() === new Date(endMs).toDateString();
+      // A no-break space keeps "AM" from wrapping onto a line of its own.
       return isSameDay
-        ? `${start}–${formatTime(endMs, 'time')}`
+        ? `${start}–${formatTime(endMs, 'time').replaceAll(' ', '\u00a0')}`
         : `${start} – ${formatTime(endMs, 'weekdayTime')}`;
     },
     formatOffset: (timeMs) => isolateLtr(formatUtcOffset(getUtcOffsetMin(timeMs)), direction),

@@ -3,6 +3,7 @@ import {
   type FieldInput,
   getDisplayRange,
   getDisplayUnit,
+  getInputDecimals,
   parseFieldText,
   stepFieldInput,
   validateFieldInput,
@@ -47,7 +48,9 @@ export function NumberField({
   function getText(): string {
     if (value === null) return typed?.text ?? '';
     const isTypedInThisUnit = typed && getDisplayUnit(field.quantity, typed.preferences) === unit;
-    return isTypedInThisUnit ? typed.text : formatDecimal(unit.fromStored(value), unit.decimals);
+    if (isTypedInThisUnit) return typed.text;
+    const decimals = isFetched ? unit.decimals : getInputDecimals(value, unit);
+    return formatDecimal(unit.fromStored(value), decimals);
   }
 
   const hasCompassPoint = field.quantity === 'direction' && value !== null && !error;

@@ -1,10 +1,11 @@
 import type { Point } from '@seasick/core/geo';
-import { type ReactNode, useRef, type WheelEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useId, useRef, type WheelEvent } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { detectStrayTap } from '../../ui/double-tap';
 import type { Size } from './camera';
 import type { CameraController } from './use-camera-controller';
 
@@ -38,7 +39,15 @@ export function GestureSurface({
 }: GestureSurfaceProps): ReactNode {
   const { isFlinging, panBy, zoomBy, stepZoom, startFling, finishMove } = controller;
   const hasStoppedFling = useSharedValue(false);
+  const isStrayTap = useSharedValue(false);
+  const controlId = useId();
   const wheelEndTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  // A double tap on the button that opens the map must not drop a pin.
+  function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
+    const touch = nativeEvent.changedTouches[0];
+    if (touch) isStrayTap.set(detectStrayTap(touch, controlId));
+  }
 
   const pan = Gesture.Pan()
     .minDistance(TAP_SLOP_PT)
@@ -73,7 +82,8 @@ export function GestureSurface({
     .maxDuration(MAX_TAP_DURATION_MS)
     .maxDistance(TAP_SLOP_PT)
     .onEnd(({ x, y }, isSuccess) => {
-      if (isSuccess && !hasStoppedFling.get()) scheduleOnRN(onTap, getCenterOffset(x, y, size));
+      if (!isSuccess || hasStoppedFling.get() || isStrayTap.get()) return;
+      scheduleOnRN(onTap, getCenterOffset(x, y, size));
     });
 
   function handleWheel({ clientX, clientY, deltaY, currentTarget }: WheelEvent): void {
@@ -93,7 +103,12 @@ export function GestureSurface({
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill} {...{ onWheel: handleWheel }}>
+        <View
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          onTouchStart={handleTouchStart}
+          {...{ onWheel: handleWheel }}
+        >
           {children}
         </View>
       </GestureDetector>
