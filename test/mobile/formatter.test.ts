@@ -100,3 +100,14 @@ test('a range ends at the same minute as its duration', () => {
   expect(formatter.formatDuration(durationH)).toBe('3 h 4 min');
   expect(formatter.formatTimeRange(startMs, startMs + durationH * 3_600_000)).toMatch(/–16:04$/);
 });
+
+test("Arabic times have Western digits on an engine that drops the locale's numbering system", () => {
+  const { formatTime } = createFormatter({
+    t: createTranslator('ar').t,
+    locale: 'ar-EG',
+    direction: 'rtl',
+    preferences: { units: 'metric', windUnit: 'kn' },
+    uses24HourClock: true,
+  });
+  expect(formatTime(Date.parse('2027-07-01T14:05Z'), 'time', 0)).toBe('14:05');
+});

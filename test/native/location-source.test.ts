@@ -28,6 +28,17 @@ test('reports a denied permission', async () => {
   expect(await locationSource.getCurrentPosition()).toEqual({ ok: false, failure: 'denied' });
 });
 
+test.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }])(
+  'refuses an approximate position under the permission %j',
+  async (details) => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true, ...details });
+    expect(await locationSource.getCurrentPosition()).toEqual({
+      ok: false,
+      failure: 'approximate',
+    });
+  },
+);
+
 test('reports that location is switched off', async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
   expect(await locationSource.getCurrentPosition()).toEqual({ ok: false, failure: 'disabled' });

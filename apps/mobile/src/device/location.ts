@@ -35,8 +35,13 @@ export const locationSource: LocationSource = {
     try {
       // Checked first, because iOS reports the permission as denied while location is switched off.
       if (!(await hasServicesEnabledAsync())) return { ok: false, failure: 'disabled' };
-      const { granted } = await requestForegroundPermissionsAsync();
-      return granted ? await waitForFix() : { ok: false, failure: 'denied' };
+      const { granted, ios, android } = await requestForegroundPermissionsAsync();
+      if (!granted) return { ok: false, failure: 'denied' };
+      // Without precise location, the system moves each fix by a kilometre or more.
+      if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') {
+        return { ok: false, failure: 'approximate' };
+      }
+      return await waitForFix();
     } catch {
       return { ok: false, failure: 'unavailable' };
     }

@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   roundToMinute,
+  normalizeDigits,
 } from '@seasick/core';
 
 import { type FormatContext, isolateLtr } from './format-context';
@@ -71,7 +72,9 @@ export function createTimeFormatter({
   ): string {
     formats[style] ??= createFormat(TIME_STYLES[style]);
     // Hermes has no fixed-offset zones, so the instant is shifted and formatted as UTC.
-    return formats[style].format(timeMs + utcOffsetMin * MINUTE_MS);
+    const text = formats[style].format(timeMs + utcOffsetMin * MINUTE_MS);
+    // Hermes on iOS ignores the locale's `nu-latn`.
+    return normalizeDigits(text);
   }
 
   return {

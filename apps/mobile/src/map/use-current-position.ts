@@ -28,6 +28,7 @@ export function useCurrentPosition(): CurrentPosition {
     mutationFn: () => locationSource.getCurrentPosition(),
   });
   const reason = data?.ok === false ? data.failure : null;
+  const isPermissionFailure = reason === 'denied' || reason === 'approximate';
 
   return {
     requestPosition: (onFix) =>
@@ -41,7 +42,7 @@ export function useCurrentPosition(): CurrentPosition {
     failure: reason && {
       message: t(`map.location.${reason}.title`),
       detail: t(`map.location.${reason}.detail`),
-      openSettings: reason === 'denied' ? locationSource.openSettings : undefined,
+      openSettings: isPermissionFailure ? locationSource.openSettings : undefined,
     },
   };
 }

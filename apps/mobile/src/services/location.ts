@@ -3,7 +3,7 @@ import type { Position } from '@seasick/core';
 /** A cold GPS start without a network takes about half a minute. */
 export const LOCATION_TIMEOUT_MS = 30_000;
 
-export type LocationFailure = 'denied' | 'disabled' | 'timeout' | 'unavailable';
+export type LocationFailure = 'denied' | 'approximate' | 'disabled' | 'timeout' | 'unavailable';
 
 export type LocationResult =
   { ok: true; position: Position } | { ok: false; failure: LocationFailure };

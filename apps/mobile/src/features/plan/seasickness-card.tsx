@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { LiveText } from '../../ui/live-text';
 import { Text } from '../../ui/text';
 import { CrewPictogram } from './crew-pictogram';
 
@@ -37,9 +38,7 @@ export function SeasicknessCard({
   return (
     <Card title={t('plan.seasickness.title')} icon={Users}>
       {children}
-      <Text isBold aria-live="polite">
-        {formatShare(share)}
-      </Text>
+      <LiveText isBold>{formatShare(share)}</LiveText>
       {share.kind === 'oneIn' && <CrewPictogram groupSize={share.groupSize} />}
       {notes.map((note) => (
         <Text key={note}>{note}</Text>

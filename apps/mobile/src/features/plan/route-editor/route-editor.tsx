@@ -15,8 +15,8 @@ import { PositionPicker } from '../../../map/position-picker';
 import { goBack } from '../../../services/navigation';
 import { Button, IconButton } from '../../../ui/button';
 import { ButtonRow, Column } from '../../../ui/layout';
+import { LiveText } from '../../../ui/live-text';
 import { Screen } from '../../../ui/screen';
-import { Text } from '../../../ui/text';
 import { TOUCH_SIZE } from '../../../ui/theme';
 import { UnsavedChangesGuard } from '../../../ui/unsaved-changes-guard';
 import { useIsKeyboardVisible } from '../../../ui/use-is-keyboard-visible';
@@ -122,9 +122,9 @@ function RouteHint({ draft: { waypoints, selectedIndex } }: { draft: RouteDraft 
   // Room for two lines, so that the map does not resize between taps.
   return (
     <Column style={{ minHeight: TOUCH_SIZE.min, justifyContent: 'center' }}>
-      <Text variant="caption" isCentered aria-live="polite">
+      <LiveText variant="caption" isCentered>
         {getHint()}
-      </Text>
+      </LiveText>
     </Column>
   );
 }

@@ -10,6 +10,7 @@ import { Button, IconButton } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
+import { LiveText } from '../../../ui/live-text';
 import { ForecastProvenance } from '../../../ui/marine/forecast-provenance';
 import { Text } from '../../../ui/text';
 import { useSeaForm } from '../sea-form-context';
@@ -40,7 +41,7 @@ export function SpotSection(): ReactNode {
           <Icon glyph={MapPin} color="action" />
           <Column fills>
             <Text isBold>{formatSpot(request.spot)}</Text>
-            <Text aria-live="polite">{formatZonedTime(request.timeMs, 'dayTime')}</Text>
+            <LiveText>{formatZonedTime(request.timeMs, 'dayTime')}</LiveText>
           </Column>
           <IconButton
             variant="plain"
