@@ -5,7 +5,6 @@ const rootDir = path.resolve(__dirname, '../..');
 // Package name prefixes that ship ES modules or Flow, which Jest's CommonJS runtime cannot load.
 const UNTRANSPILED_PACKAGES = [
   '@expo',
-  '@formatjs',
   '@mapbox',
   '@react-native',
   '@sentry/react-native',

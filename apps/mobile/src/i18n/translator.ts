@@ -1,4 +1,5 @@
-import './plural-rules';
+// Hermes has no Intl.PluralRules. FormatJS's polyfill would also need Intl.Locale, which it lacks too.
+import 'intl-pluralrules';
 
 import type { Language } from '@seasick/core';
 import { createInstance, type i18n } from 'i18next';
