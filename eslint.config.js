@@ -86,7 +86,7 @@ module.exports = defineConfig(
   },
   {
     // Only Metro inlines `process.env`.
-    ignores: ['apps/mobile/**', 'dev/index.tsx', 'dev/browser/**'],
+    ignores: ['apps/mobile/**', 'dev/index.ts', 'dev/browser/**'],
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },

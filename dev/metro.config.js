@@ -3,5 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite's browser build is WebAssembly.
 config.resolver.assetExts.push('wasm');
+// As in the phone's build: a module is evaluated when it is first used, not at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -10,11 +10,11 @@ const config = getDefaultConfig(__dirname);
 // Metro's cache key omits the variables that it inlines, so a changed value would be ignored.
 config.cacheVersion = JSON.stringify([apiUrl, process.env.EXPO_PUBLIC_SENTRY_DSN]);
 
-// Every release bundle passes through here, whether EAS, Xcode, Gradle or the CLI started it.
-const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entryPoints, options, getDependencies) => {
-  if (!options.dev) assertReleaseApiUrl(apiUrl);
-  return getTransformOptions(entryPoints, options, getDependencies);
+config.transformer.getTransformOptions = async (_entryPoints, { dev }) => {
+  // Every release bundle passes through here, whether EAS, Xcode, Gradle or the CLI started it.
+  if (!dev) assertReleaseApiUrl(apiUrl);
+  // With inline requires, a module is evaluated when it is first used, not at start-up.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
 };
 
 module.exports = config;

@@ -18,7 +18,7 @@ function acquireTabLock(): Promise<void> {
 
 let hasTabLock = false;
 
-export async function openDatabase(): Promise<SqlConnection> {
+async function connectToDatabase(): Promise<SqlConnection> {
   if (!hasTabLock) await acquireTabLock();
   hasTabLock = true;
   return openExpoDatabase().catch((error: unknown) => {
@@ -27,4 +27,19 @@ export async function openDatabase(): Promise<SqlConnection> {
     window.location.reload();
     return new Promise<never>(() => undefined);
   });
+}
+
+let firstConnection: Promise<SqlConnection> | undefined;
+
+export function preopenDatabase(): void {
+  firstConnection = connectToDatabase();
+  // The app reports a failure when it calls `openDatabase`.
+  firstConnection.catch(() => undefined);
+}
+
+/** The first call takes over from `preopenDatabase`. A later one is a retry. */
+export function openDatabase(): Promise<SqlConnection> {
+  const connection = firstConnection ?? connectToDatabase();
+  firstConnection = undefined;
+  return connection;
 }

@@ -30,6 +30,8 @@ function transferTilesAsHex(database: MapDatabase): MapDatabase {
   };
 }
 
+const PRELOAD_TIMEOUT_MS = 300;
+
 export const openMapDatabase = shareConnection(async () => {
   const { uri } = Asset.fromModule(mapAssetId);
   const response = await fetch(uri, { priority: 'low' });
@@ -43,5 +45,12 @@ export const openMapDatabase = shareConnection(async () => {
  * after the app's own database has opened: two concurrent first opens fail in the browser.
  */
 export function preloadMapDatabase(): void {
-  openMapDatabase().catch((error: unknown) => console.warn('Map database preload failed', error));
+  requestIdleCallback(
+    () => {
+      openMapDatabase().catch((error: unknown) =>
+        console.warn('Map database preload failed', error),
+      );
+    },
+    { timeout: PRELOAD_TIMEOUT_MS },
+  );
 }

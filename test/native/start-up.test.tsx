@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openSqlite } from '../support/sqlite';
 import { renderApp } from './render-app';
@@ -25,4 +25,29 @@ test('opens the app when a second attempt succeeds', async () => {
   await renderApp({ openDatabase });
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByRole('button', { name: 'Calculate' })).toBeVisible();
+});
+
+test('a fresh install keeps a speed that was typed while its tables were being created', async () => {
+  const connection = await openSqlite();
+  let releaseCommit;
+  const commitGate = new Promise((resolve) => (releaseCommit = resolve));
+  async function execute(sql, params) {
+    if (sql === 'COMMIT') await commitGate;
+    return connection.execute(sql, params);
+  }
+  await renderApp({ openDatabase: async () => ({ execute }) });
+
+  fireEvent.changeText(await screen.findByLabelText('Speed'), '6');
+  releaseCommit();
+  const readBoat = () => connection.execute('SELECT speed_kn, heading_deg FROM boat_profiles');
+  await waitFor(async () => expect(await readBoat()).toEqual([[6, 0]]));
+  fireEvent.changeText(screen.getByLabelText('Heading'), '90');
+  await waitFor(async () => expect(await readBoat()).toEqual([[6, 90]]));
+});
+
+test('a fresh install whose tables cannot be created says so', async () => {
+  const connection = await openSqlite();
+  await connection.execute('PRAGMA max_page_count = 2');
+  await renderApp({ openDatabase: async () => connection });
+  expect(await screen.findByText('Your data could not be opened')).toBeVisible();
 });

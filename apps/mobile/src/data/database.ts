@@ -23,8 +23,12 @@ interface StatementResult {
 }
 
 /** Statements and batches share one queue, so nothing runs inside another caller's transaction. */
-export function createDatabase(connection: SqlConnection): Database {
+export function createDatabase(
+  connection: SqlConnection,
+  pendingMigration?: Promise<unknown>,
+): Database {
   const enqueue = pLimit(1);
+  void enqueue(() => Promise.allSettled([pendingMigration]));
   return drizzle(
     (sql, params, method) => enqueue(() => runStatement(connection, { sql, params, method })),
     (statements) => enqueue(() => runTransaction(connection, statements)),

@@ -11,20 +11,28 @@ export class NewerSchemaError extends Error {
   override name = 'NewerSchemaError';
 }
 
+export async function readSchemaVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.execute('PRAGMA user_version', []);
+  return Number(row?.[0]);
+}
+
 export async function initializeDatabase(
   connection: SqlConnection,
   migrations: Migrations = bundledMigrations,
 ): Promise<Database> {
   const database = createDatabase(connection);
-  await applyMigrations(database, migrations);
+  await applyMigrations(database, migrations, await readSchemaVersion(connection));
   // SQLite enforces foreign keys only on connections that ask for it.
   await database.run(sql`PRAGMA foreign_keys = ON`);
   return database;
 }
 
 /** All pending migrations run in one transaction: a failure leaves the schema and data as they were. */
-async function applyMigrations(database: Database, migrations: Migrations): Promise<void> {
-  const [appliedCount] = await database.get<[number]>(sql`PRAGMA user_version`);
+async function applyMigrations(
+  database: Database,
+  migrations: Migrations,
+  appliedCount: number,
+): Promise<void> {
   if (appliedCount === migrations.length) return;
   if (appliedCount > migrations.length) {
     throw new NewerSchemaError(

@@ -1,5 +1,12 @@
 import { roundPosition } from '@seasick/core';
+import {
+  apiErrorSchema,
+  forecastSchema,
+  outlookSchema,
+  TIME_OUT_OF_RANGE,
+} from '@seasick/core/api';
 import { createFetch } from 'ofetch';
+import type { ZodType } from 'zod';
 
 import { ForecastError, type OutlookSource, type WeatherSource } from '../services/forecasts';
 
@@ -53,20 +60,22 @@ export function createForecastApi({
     return requestOnce(path, query);
   }
 
-  // The parsers are imported on demand to keep zod out of start-up.
   return {
     async getForecast(lat, lon, time) {
-      const response = await requestWithRetry('/api/forecast', {
-        ...roundPosition({ lat, lon }),
-        time,
-      });
-      const { parseForecast } = await import('./forecast-responses');
-      return parseForecast(response.status, response.body);
+      const query = { ...roundPosition({ lat, lon }), time };
+      return parseResponse(await requestWithRetry('/api/forecast', query), forecastSchema);
     },
     async getOutlook(lat, lon) {
-      const response = await requestWithRetry('/api/outlook', roundPosition({ lat, lon }));
-      const { parseOutlook } = await import('./forecast-responses');
-      return parseOutlook(response.status, response.body);
+      const query = roundPosition({ lat, lon });
+      return parseResponse(await requestWithRetry('/api/outlook', query), outlookSchema);
     },
   };
+}
+
+/** Any body that is not ours, such as a Wi-Fi sign-in page, counts as unavailable. */
+function parseResponse<Data>({ status, body }: ApiResponse, schema: ZodType<Data>): Data {
+  const result = schema.safeParse(body);
+  if (status === 200 && result.success) return result.data;
+  const isOutOfRange = apiErrorSchema.safeParse(body).data?.code === TIME_OUT_OF_RANGE;
+  throw new ForecastError(isOutOfRange ? 'outOfRange' : 'unavailable');
 }

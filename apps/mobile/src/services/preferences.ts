@@ -20,6 +20,7 @@ const SETTINGS_STORE: PreferenceStore<Settings> = {
   save: saveSettings,
 };
 const BOAT_STORE: PreferenceStore<Boat> = { scope: 'boat', find: findBoat, save: saveBoat };
+const STORES = [SETTINGS_STORE, BOAT_STORE];
 
 /** The value, a function that applies changes at once and then stores them, and whether that failed. */
 type Preference<Value> = [
@@ -33,9 +34,14 @@ export async function preloadPreferences(
   queryClient: QueryClient,
   database: Database,
 ): Promise<void> {
-  for (const { scope, find } of [SETTINGS_STORE, BOAT_STORE]) {
+  for (const { scope, find } of STORES) {
     queryClient.setQueryData(getQueryKey([scope]), await find(database));
   }
+}
+
+/** A read would wait for the migration, and then overwrite whatever the user had entered meanwhile. */
+export function presetEmptyPreferences(queryClient: QueryClient): void {
+  for (const { scope } of STORES) queryClient.setQueryData(getQueryKey([scope]), null);
 }
 
 export function getDefaultSettings({ usesMetricSystem }: DeviceLocale): Settings {

@@ -13,6 +13,8 @@ import { useBoat } from './preferences';
 export const BOAT_KEYS = ['lengthM', 'speedKn', 'headingDeg'] as const;
 type BoatKey = (typeof BOAT_KEYS)[number];
 
+const NO_EDITS: Partial<Record<BoatKey, FieldInput>> = {};
+
 export interface BoatInputs {
   boat: Boat;
   inputs: Record<BoatKey, FieldInput>;
@@ -24,10 +26,10 @@ export interface BoatInputs {
 /** Edits the stored boat. Valid values are stored at once; invalid text stays on screen only. */
 export function useBoatInputs(): BoatInputs {
   const [boat, updateBoat, hasSaveFailed] = useBoat();
-  const [edits, setEdits] = useState<Partial<Record<BoatKey, FieldInput>>>({});
+  const [edits, setEdits] = useState(NO_EDITS);
 
   // Other screens change the boat too, so the stored values take over when this one is left.
-  useFocusEffect(useCallback(() => () => setEdits({}), []));
+  useFocusEffect(useCallback(() => () => setEdits(NO_EDITS), []));
 
   return {
     boat,

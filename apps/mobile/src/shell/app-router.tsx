@@ -1,17 +1,18 @@
 import { ExpoRoot } from 'expo-router';
-import { type ReactNode, useReducer } from 'react';
+import { memo, type ReactNode, useReducer } from 'react';
 
 import { RestartContext } from './restart-context';
+import { StartUpGate } from './start-up-gate';
 
 const routes = require.context('../app');
 
-export function AppRouter(): ReactNode {
+export const AppRouter = memo(function AppRouter(): ReactNode {
   const [restartCount, restart] = useReducer((count: number) => count + 1, 0);
   // A restart ignores the link that opened the app, which may lead to the screen that failed.
   const location = restartCount > 0 ? '/' : undefined;
   return (
     <RestartContext value={restart}>
-      <ExpoRoot key={restartCount} context={routes} location={location} />
+      <ExpoRoot key={restartCount} context={routes} location={location} wrapper={StartUpGate} />
     </RestartContext>
   );
-}
+});

@@ -1,13 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { DatabaseContext } from '../services/database-hooks';
-import { getDefaultSettings, useSettings } from '../services/preferences';
 import { type Services, ServicesContext } from '../services/services';
 import { AppRouter } from './app-router';
-import { DatabaseErrorScreen } from './database-error-screen';
-import { PresentationProvider } from './presentation-provider';
 import { createQueryClient } from './query-client';
+import { StartUpContext } from './start-up-gate';
+import { useDeviceLocale } from './use-device-locale';
 import { useOpenDatabase } from './use-open-database';
 
 interface AppProps {
@@ -18,6 +16,7 @@ interface AppProps {
 
 export function App({ services, onReady }: AppProps): ReactNode {
   const [queryClient] = useState(() => createQueryClient(services.reportError));
+  const deviceLocale = useDeviceLocale(services.getDeviceLocale);
   const { database, error, retry } = useOpenDatabase(services, queryClient);
   const isReady = database !== undefined || error !== undefined;
 
@@ -28,25 +27,10 @@ export function App({ services, onReady }: AppProps): ReactNode {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        {database && (
-          <DatabaseContext value={database}>
-            <Routes />
-          </DatabaseContext>
-        )}
-        {error !== undefined && (
-          <PresentationProvider settings={getDefaultSettings(services.getDeviceLocale())}>
-            <DatabaseErrorScreen error={error} onRetry={retry} />
-          </PresentationProvider>
-        )}
+        <StartUpContext value={{ deviceLocale, database, error, retry }}>
+          <AppRouter />
+        </StartUpContext>
       </QueryClientProvider>
     </ServicesContext>
   );
 }
-
-function Routes(): ReactNode {
-  const [settings] = useSettings();
-  return <PresentationProvider settings={settings}>{ROUTER}</PresentationProvider>;
-}
-
-// One element for good, so that a change of settings re-renders only the components that read them.
-const ROUTER = <AppRouter />;

@@ -7,21 +7,24 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { createFormatter, FormatterContext } from '../i18n/formatter';
 import { getDirection, resolveLanguage, resolveLocale } from '../i18n/languages';
 import { createTranslator } from '../i18n/translator';
-import { useServices } from '../services/services';
+import { type DeviceLocale, useServices } from '../services/services';
 import { DirectionView } from '../ui/layout';
 import { createTheme, ThemeContext } from '../ui/theme';
-import { useDeviceLocale } from './use-device-locale';
+
+interface PresentationProviderProps {
+  settings: Settings;
+  deviceLocale: DeviceLocale;
+  children?: ReactNode;
+}
 
 /** Derives the theme, layout direction, translations and formats from the settings and the device. */
 export function PresentationProvider({
   settings,
+  deviceLocale,
   children,
-}: {
-  settings: Settings;
-  children: ReactNode;
-}): ReactNode {
+}: PresentationProviderProps): ReactNode {
   const { setSystemAppearance } = useServices();
-  const { languageTags, uses24HourClock } = useDeviceLocale();
+  const { languageTags, uses24HourClock } = deviceLocale;
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   const { units, windUnit } = settings;

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { type DeviceLocale, useServices } from '../services/services';
+import type { DeviceLocale } from '../services/services';
 
 /** Read again on return from the background, where the user may have changed the system settings. */
-export function useDeviceLocale(): DeviceLocale {
-  const { getDeviceLocale } = useServices();
+export function useDeviceLocale(getDeviceLocale: () => DeviceLocale): DeviceLocale {
   const [deviceLocale, setDeviceLocale] = useState(getDeviceLocale);
 
   useEffect(() => {

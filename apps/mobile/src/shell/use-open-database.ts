@@ -1,9 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
-import type { Database } from '../data/database';
-import { initializeDatabase } from '../data/migrate';
-import { preloadPreferences } from '../services/preferences';
+import { createDatabase, type Database } from '../data/database';
+import { initializeDatabase, readSchemaVersion } from '../data/migrate';
+import { preloadPreferences, presetEmptyPreferences } from '../services/preferences';
 import type { Services } from '../services/services';
 
 /** Both are absent until the first attempt has ended. */
@@ -12,14 +12,23 @@ interface OpenState {
   error?: unknown;
 }
 
-async function openAndPreload(services: Services, queryClient: QueryClient): Promise<OpenState> {
+async function openAndPreload(
+  services: Services,
+  queryClient: QueryClient,
+  setState: (state: OpenState) => void,
+): Promise<void> {
   try {
-    const database = await initializeDatabase(await services.openDatabase());
-    await preloadPreferences(queryClient, database);
-    return { database };
+    const connection = await services.openDatabase();
+    const isFreshInstall = (await readSchemaVersion(connection)) === 0;
+    const migration = initializeDatabase(connection);
+    // A fresh install has no preferences to wait for, so it starts while its tables are created.
+    if (isFreshInstall) presetEmptyPreferences(queryClient);
+    else await preloadPreferences(queryClient, await migration);
+    setState({ database: createDatabase(connection, migration) });
+    await migration;
   } catch (error) {
     services.reportError(error);
-    return { error };
+    setState({ error });
   }
 }
 
@@ -30,7 +39,7 @@ export function useOpenDatabase(
 ): OpenState & { retry: () => void } {
   const [state, setState] = useState<OpenState>({});
   const open = useCallback(
-    () => void openAndPreload(services, queryClient).then(setState),
+    () => void openAndPreload(services, queryClient, setState),
     [services, queryClient],
   );
   useEffect(open, [open]);

@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseMutation } from '../../services/database-hooks';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
-import { loadBackupActions } from './load-backup-actions';
+import { shareBackup } from './backup-actions';
 import type { OutcomeProps } from './outcome-banner';
 
 export function BackUpButton({ onOutcome }: OutcomeProps): ReactNode {
   const { t } = useTranslation();
   const { fileService, getNowMs } = useServices();
-  const { mutate, isPending } = useDatabaseMutation([], async (database) => {
-    const { shareBackup } = await loadBackupActions();
-    return shareBackup(database, fileService, getNowMs());
-  });
+  const { mutate, isPending } = useDatabaseMutation([], (database) =>
+    shareBackup(database, fileService, getNowMs()),
+  );
 
   // There is no success message: the share sheet does not tell whether the file was really saved.
   function startBackup(): void {

@@ -11,8 +11,6 @@ import type { Database } from '../../data/database';
 import { readUserData } from '../../data/read-user-data';
 import type { FileService } from '../../services/files';
 
-export { mergeUserData } from '../../data/merge-user-data';
-
 const TOO_LARGE_ERROR = { kind: 'tooLarge', maxSizeMb: MAX_BACKUP_SIZE_MB } as const;
 
 /** Returns an error in place of sharing a file that Restore would refuse, and otherwise null. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseMutation } from '../../services/database-hooks';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
-import { loadBackupActions } from './load-backup-actions';
+import { pickBackup } from './backup-actions';
 import type { OutcomeProps } from './outcome-banner';
 import { RestoreDialog } from './restore-dialog';
 
@@ -14,10 +14,7 @@ export function RestoreButton({ onOutcome }: OutcomeProps): ReactNode {
   const { t } = useTranslation();
   const { fileService } = useServices();
   const [backup, setBackup] = useState<Backup | null>(null);
-  const { mutate, isPending } = useDatabaseMutation([], async () => {
-    const { pickBackup } = await loadBackupActions();
-    return pickBackup(fileService);
-  });
+  const { mutate, isPending } = useDatabaseMutation([], () => pickBackup(fileService));
 
   function openPicker(): void {
     onOutcome(null);

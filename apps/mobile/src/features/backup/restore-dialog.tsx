@@ -9,7 +9,7 @@ import { DetailRow } from '../../ui/detail-row';
 import { Dialog } from '../../ui/dialog';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { loadBackupActions } from './load-backup-actions';
+import { mergeUserData } from '../../data/merge-user-data';
 
 /** Listed even when empty, so that a backup with no logbook is obvious. */
 const LOGBOOK_COLLECTIONS = ['trips', 'logEntries'] as const;
@@ -29,10 +29,9 @@ export function RestoreDialog({
 }: RestoreDialogProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
-  const { mutate, isPending, isError } = useDatabaseMutation('all', async (database) => {
-    const { mergeUserData } = await loadBackupActions();
-    await mergeUserData(database, data);
-  });
+  const { mutate, isPending, isError } = useDatabaseMutation('all', (database) =>
+    mergeUserData(database, data),
+  );
   const collections = [
     ...LOGBOOK_COLLECTIONS,
     ...OTHER_COLLECTIONS.filter((key) => data[key].length > 0),

@@ -6,7 +6,7 @@ import { useFormatter } from '../../i18n/formatter';
 import { type DatabaseMutation, useDatabaseMutation } from '../../services/database-hooks';
 import { useServices } from '../../services/services';
 import { useTheme } from '../../ui/theme';
-import { loadExporter } from './load-exporter';
+import { exportTrip } from './export-trip';
 
 interface TripExport extends DatabaseMutation<void, void> {
   /** From 0 to 1 while a long export is being built, and otherwise null. */
@@ -22,7 +22,6 @@ export function useTripExport(trip: Trip): TripExport {
   const [progress, setProgress] = useState<number | null>(null);
 
   const mutation = useDatabaseMutation([], async (database) => {
-    const { exportTrip } = await loadExporter();
     const file = await exportTrip(database, trip, {
       t,
       formatter,

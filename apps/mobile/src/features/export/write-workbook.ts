@@ -1,4 +1,10 @@
-import { type AOA2SheetOpts, type RowInfo, utils, type WorkSheet, write } from 'xlsx';
+import {
+  type AOA2SheetOpts,
+  type RowInfo,
+  utils,
+  type WorkSheet,
+  write,
+} from 'xlsx/dist/xlsx.mini.min';
 
 import type { Cell } from './cells';
 

@@ -22,7 +22,7 @@ export function ModelScreen(): ReactNode {
   return (
     <Screen title={t('model.title')} onBack={() => goBack('/')}>
       {SECTIONS.map(({ key, icon }) => (
-        <Card key={key} testID="model-section" title={t(`model.${key}.title`)} icon={icon}>
+        <Card key={key} title={t(`model.${key}.title`)} icon={icon}>
           {t(`model.${key}.paragraphs`, { returnObjects: true }).map((paragraph) => (
             <Text key={paragraph}>{paragraph}</Text>
           ))}

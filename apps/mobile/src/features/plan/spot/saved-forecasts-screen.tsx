@@ -25,7 +25,7 @@ export function SavedForecastsScreen(): ReactNode {
     <Screen title={t('plan.saved.title')} onBack={() => goBack('/')}>
       <Text color="secondary">{t('plan.saved.hint', { limit: MAX_SPOT_OUTLOOKS })}</Text>
       {!query.data && <QueryState query={query} />}
-      <ListCard>
+      <ListCard testID="saved-forecasts">
         {query.data?.map(({ spot, fetchedAt }) => (
           <ListRow
             key={getPositionKey(spot)}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../i18n/formatter';
 import { Card } from '../../../ui/card';
+import { Deferred } from '../../../ui/deferred';
 import { Text } from '../../../ui/text';
 import { BarsLegend } from './bars-legend';
 import { DAY_COLUMNS, DayRow } from './day-row';
@@ -66,7 +67,9 @@ export function WeekChart({ title, ratings, nowMs, getAction }: WeekChartProps):
           );
         })}
       </View>
-      <BarsLegend />
+      <Deferred>
+        <BarsLegend />
+      </Deferred>
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBoatInputs } from '../../../services/use-boat-inputs';
+import { Deferred } from '../../../ui/deferred';
 import { Screen } from '../../../ui/screen';
 import { useSeaForm } from '../sea-form-context';
 import { SpotSection } from '../spot/spot-section';
@@ -24,7 +25,9 @@ export function PredictScreen({ PlanLinks }: PredictScreenProps): ReactNode {
       <SpotSection />
       <PlanLinks spot={request?.spot ?? null} />
       <WavesCard />
-      <BoatCard boatInputs={boatInputs} />
+      <Deferred>
+        <BoatCard boatInputs={boatInputs} />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,6 +1,3 @@
-// The browser's entry point: the same app, with the browser's adapters and the stand-ins.
-import '@expo/metro-runtime';
-
 import { version } from '@seasick/mobile/package.json';
 import { createForecastApi } from '@seasick/mobile/src/device/forecast-api';
 import { getDeviceLocale } from '@seasick/mobile/src/device/locale';
@@ -9,17 +6,16 @@ import { App } from '@seasick/mobile/src/shell/app';
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 
-import { openDatabase } from './browser/database';
-import { DateTimeInput } from './browser/date-time-input';
-import { fileService } from './browser/files';
-import { DevControl } from './browser/dev-control/dev-control';
-import { registerFonts } from './browser/fonts';
-import { createForecastSwitch } from './browser/forecast-switch';
-import { locationSource } from './browser/location';
-import { openMapDatabase } from './browser/map-database';
-import { motionMeter } from './browser/motion/motion-meter';
-import { preloadForOfflineUse } from './browser/preload';
-import { setSystemAppearance } from './browser/system-appearance';
+import { openDatabase } from './database';
+import { DateTimeInput } from './date-time-input';
+import { fileService } from './files';
+import { DevControl } from './dev-control/dev-control';
+import { registerFonts } from './fonts';
+import { createForecastSwitch } from './forecast-switch';
+import { locationSource } from './location';
+import { openMapDatabase, preloadMapDatabase } from './map-database';
+import { motionMeter } from './motion/motion-meter';
+import { setSystemAppearance } from './system-appearance';
 
 const forecastSwitch = createForecastSwitch(fetch);
 const forecastApi = createForecastApi({
@@ -49,7 +45,7 @@ enableScreens();
 registerFonts();
 registerRootComponent(() => (
   <>
-    <App services={services} onReady={preloadForOfflineUse} />
+    <App services={services} onReady={preloadMapDatabase} />
     <DevControl sensor={motionMeter.sensor} forecastSwitch={forecastSwitch} />
   </>
 ));
