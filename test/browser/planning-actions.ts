@@ -28,7 +28,7 @@ export async function createPassage(page: Page, name: string, positions: string[
 }
 
 export function getBestWindow(page: Page) {
-  return page.getByTestId('best-windows').getByRole('button').first();
+  return page.getByTestId('best-window').getByRole('button').first();
 }
 
 /** The query parameters of each request to `pathname`, as they are made. */

@@ -1,4 +1,4 @@
-// Modules that load a third-party library (api, backup, geo, planning) are separate entry points,
+// Modules that load a third-party library (api, backup, geo, logbook, planning) are separate entry points,
 // such as `@seasick/core/api`, so that the app does not evaluate them at start-up.
 export * from './boat';
 export * from './comfort';

@@ -4,7 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBoat } from '../../../services/preferences';
-import { BestWindowsCard } from '../week/best-windows-card';
+import { BestWindows } from '../week/best-windows';
 import { useWeekHours } from '../week/use-week-hours';
 import { WeekChart } from '../week/week-chart';
 import type { LoadedPassage } from './passage-loader';
@@ -33,7 +33,7 @@ export function PassageDepartures({
   return (
     <>
       <UnknownPointsBanner stages={stages} outlooks={outlooks} />
-      <BestWindowsCard
+      <BestWindows
         titles={{
           daylight: t('passage.departures.bestDaylight'),
           anyTime: t('passage.departures.best'),
@@ -41,13 +41,14 @@ export function PassageDepartures({
         departures={departures}
         durationH={getDurationH(stages)}
         onSelect={openDeparture}
-      />
-      <WeekChart
-        title={t('passage.departures.chartTitle')}
-        ratings={departures}
-        nowMs={currentHourMs}
-        getAction={(departure) => () => openDeparture(departure)}
-      />
+      >
+        <WeekChart
+          title={t('passage.departures.chartTitle')}
+          ratings={departures}
+          nowMs={currentHourMs}
+          getAction={(departure) => () => openDeparture(departure)}
+        />
+      </BestWindows>
     </>
   );
 }

@@ -19,7 +19,7 @@ import { Column } from '../../../ui/layout';
 import { ForecastProvenance } from '../../../ui/marine/forecast-provenance';
 import { Text } from '../../../ui/text';
 import { TripLengthStepper } from '../trip-length-stepper';
-import { BestWindowsCard } from '../week/best-windows-card';
+import { BestWindows } from '../week/best-windows';
 import { useWeekHours } from '../week/use-week-hours';
 import { WeekChart } from '../week/week-chart';
 
@@ -91,20 +91,20 @@ export function SpotWeek({ spot, outlook }: { spot: Spot; outlook: Outlook }): R
         </Text>
         <ForecastProvenance source={outlook} pin={spot} />
       </Column>
-      <BestWindowsCard
+      <BestWindows
         titles={{ daylight: t('plan.week.bestDaylightWindow'), anyTime: t('plan.week.bestWindow') }}
         departures={trips}
         durationH={tripDurationH}
         onSelect={openHour}
+        durationControl={<TripLengthStepper />}
       >
-        <TripLengthStepper />
-      </BestWindowsCard>
-      <WeekChart
-        title={t('plan.week.chartTitle')}
-        ratings={hours}
-        nowMs={currentHourMs}
-        getAction={(hour) => (hour.worst ? () => openHour(hour) : undefined)}
-      />
+        <WeekChart
+          title={t('plan.week.chartTitle')}
+          ratings={hours}
+          nowMs={currentHourMs}
+          getAction={(hour) => (hour.worst ? () => openHour(hour) : undefined)}
+        />
+      </BestWindows>
     </>
   );
 }

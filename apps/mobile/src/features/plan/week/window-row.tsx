@@ -1,0 +1,31 @@
+import { HOUR_MS } from '@seasick/core';
+import type { Rating, TripWindow } from '@seasick/core/planning';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '../../../i18n/formatter';
+import { ListRow } from '../../../ui/list-row';
+import { Text } from '../../../ui/text';
+import { RatingBadge } from './rating-badge';
+
+interface WindowRowProps {
+  window: TripWindow;
+  durationH: number;
+  isProminent?: boolean;
+  onSelect: (departure: Rating) => void;
+}
+
+export function WindowRow({ window, durationH, isProminent, onSelect }: WindowRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatOffset, formatTimeRange } = useFormatter();
+  const { timeMs, worst } = window;
+  const timeRange = formatTimeRange(timeMs, timeMs + durationH * HOUR_MS);
+  return (
+    <ListRow
+      title={isProminent ? <Text variant="heading">{timeRange}</Text> : timeRange}
+      subtitle={`${formatOffset(timeMs)} · ${t(`comfort.verdicts.${worst.comfort.verdict}`)}`}
+      trailing={<RatingBadge rating={window} />}
+      onPress={() => onSelect(window)}
+    />
+  );
+}
