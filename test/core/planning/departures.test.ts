@@ -98,3 +98,11 @@ test('six hours at the reference 0.471 m/s² make about 23% sick', () => {
   );
   expect(Math.abs(percent / 23.07 - 1)).toBeLessThan(0.05);
 });
+
+test('points without wave data do not count as calm in the share who would be sick', () => {
+  const fullyKnown = rateDeparture(() => ({}));
+  const halfKnown = rateDeparture((segmentIndex) => (segmentIndex < 2 ? NO_WAVES : {}));
+  expect(estimateSickPercent(listExposures(halfKnown, YACHT))).toBeCloseTo(
+    estimateSickPercent(listExposures(fullyKnown, YACHT)),
+  );
+});

@@ -3,7 +3,9 @@ import type { Verdict } from '../comfort/predict-comfort';
 import { boatMotion } from '../seasickness/boat-motion';
 import type { Exposure } from '../seasickness/dose';
 import { HOUR_MS } from '../time/durations';
+import type { Sea } from '../weather';
 import type { Rating } from './departures';
+import type { StageHour } from './stage-forecast';
 
 /** From 1 in 20 vomiting, about 1 in 5 feel unwell: someone in an ordinary crew. */
 export const LIKELY_SICK_PERCENT = 5;
@@ -27,9 +29,11 @@ export function findDisagreement(
   return sickPercent > max ? 'longSwell' : null;
 }
 
-/** The motion of each known hour under way. It is costly: call it only for the departure on screen. */
+/** The motion of each hour under way. It is costly: call it only for the departure on screen. */
 export function listExposures(departure: Rating, boat: Boat): Exposure[] {
-  return departure.hours.flatMap(({ stage, timeMs, sea }) => {
+  return departure.hours.flatMap(({ stage, timeMs, sea: forecastSea }) => {
+    // Omitting an hour without wave data would give it a dose of 0, as in a flat calm.
+    const sea = forecastSea ?? findNearestSea(departure.hours, timeMs);
     if (!sea) return [];
     const elapsedH = (timeMs - departure.timeMs) / HOUR_MS;
     return {
@@ -38,4 +42,11 @@ export function listExposures(departure: Rating, boat: Boat): Exposure[] {
       sickeningRmsMs2: boatMotion(sea, { ...boat, headingDeg: stage.headingDeg }).sickeningRmsMs2,
     };
   });
+}
+
+function findNearestSea(hours: StageHour[], timeMs: number): Sea | null {
+  const [nearestHour] = hours
+    .filter(({ sea }) => sea !== null)
+    .sort((a, b) => Math.abs(a.timeMs - timeMs) - Math.abs(b.timeMs - timeMs));
+  return nearestHour?.sea ?? null;
 }
