@@ -24,6 +24,7 @@ const PASSAGE = {
   createdAt: NOW,
   updatedAt: NOW,
 };
+const [{ position: ROUTE_POSITION }] = sampleRoute(PASSAGE.waypoints);
 const TWENTY_LATITUDES = [...Array(20).keys()];
 let database;
 
@@ -34,12 +35,7 @@ async function saveSpots(latitudes) {
 beforeEach(async () => {
   database = await openTestDatabase();
   await savePassage(database, PASSAGE);
-  await savePassageOutlook(
-    database,
-    PASSAGE.id,
-    sampleRoute(PASSAGE.waypoints)[0].position,
-    OUTLOOK,
-  );
+  await savePassageOutlook(database, PASSAGE.id, ROUTE_POSITION, OUTLOOK);
 });
 
 test('a position that rounds to the same 0.01° finds the saved outlook', async () => {
@@ -71,5 +67,17 @@ test('moving a route drops the outlooks of its old points', async () => {
 
 test('deleting a passage deletes its outlooks', async () => {
   await deletePassage(database, PASSAGE.id);
+  expect(await findPassageOutlooks(database, PASSAGE.id)).toEqual({});
+});
+
+test('an outlook that arrives after its route was moved is discarded', async () => {
+  await savePassage(database, { ...PASSAGE, waypoints: [createSpot(10), createSpot(10.1)] });
+  await savePassageOutlook(database, PASSAGE.id, ROUTE_POSITION, OUTLOOK);
+  expect(await findPassageOutlooks(database, PASSAGE.id)).toEqual({});
+});
+
+test('an outlook that arrives after its passage was deleted is discarded', async () => {
+  await deletePassage(database, PASSAGE.id);
+  await savePassageOutlook(database, PASSAGE.id, ROUTE_POSITION, OUTLOOK);
   expect(await findPassageOutlooks(database, PASSAGE.id)).toEqual({});
 });

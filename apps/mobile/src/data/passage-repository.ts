@@ -1,5 +1,4 @@
-import { getPositionKey } from '@seasick/core';
-import { type Passage, sampleRoute } from '@seasick/core/planning';
+import { listPositionKeys, type Passage } from '@seasick/core/planning';
 import { and, desc, eq, notInArray } from 'drizzle-orm';
 
 import type { Database } from './database';
@@ -16,9 +15,6 @@ export async function findPassage(database: Database, id: string): Promise<Passa
 
 /** Also drops the outlooks of points that are no longer on the route. */
 export async function savePassage(database: Database, passage: Passage): Promise<void> {
-  const positionKeys = sampleRoute(passage.waypoints).map(({ position }) =>
-    getPositionKey(position),
-  );
   await database.batch([
     database
       .insert(passages)
@@ -29,7 +25,7 @@ export async function savePassage(database: Database, passage: Passage): Promise
       .where(
         and(
           eq(passageOutlooks.passageId, passage.id),
-          notInArray(passageOutlooks.positionKey, positionKeys),
+          notInArray(passageOutlooks.positionKey, listPositionKeys(passage.waypoints)),
         ),
       ),
   ]);

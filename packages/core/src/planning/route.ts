@@ -1,6 +1,6 @@
 import { getBearingDeg, getDistanceM, interpolatePosition } from '../geo/great-circle';
 import { wrapDegrees } from '../numbers';
-import type { Position } from '../position';
+import { getPositionKey, type Position } from '../position';
 import { METERS_PER_NAUTICAL_MILE } from '../units/units';
 
 const SAMPLE_SPACING_M = 10 * METERS_PER_NAUTICAL_MILE;
@@ -45,6 +45,11 @@ export function sampleRoute(waypoints: Position[]): Segment[] {
     coarsest.segmentCount++;
   }
   return divisions.flatMap(({ leg, segmentCount }) => divideLeg(leg, segmentCount));
+}
+
+/** The keys of the outlooks that the route needs. */
+export function listPositionKeys(waypoints: Position[]): string[] {
+  return sampleRoute(waypoints).map(({ position }) => getPositionKey(position));
 }
 
 export function reverseSegment(segment: Segment): Segment {
