@@ -86,6 +86,15 @@ describe('a draft from a prediction', () => {
     expect(draft.fetchedFields.filter((key) => key.startsWith('wave'))).toEqual(['waveHeightM']);
   });
 
+  test('leaves the period and direction of a flat calm blank', () => {
+    const flatCalm = { ...prediction, waveHeightM: 0, wavePeriodS: 0, waveFromDeg: 0 };
+    expect(createDraftFromPrediction(IDS, flatCalm).inputs).toMatchObject({
+      waveHeightM: { value: 0 },
+      wavePeriodS: { value: null },
+      waveFromDeg: { value: null },
+    });
+  });
+
   test('keeps its score when the wind is edited', () => {
     expect(typeField(draft, 'windSpeedMs', '9').score).toBe(prediction.score);
   });

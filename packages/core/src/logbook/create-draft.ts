@@ -1,9 +1,8 @@
 import type { Prediction } from '../comfort/prediction';
-import type { LogFieldKey } from '../fields/fields';
 import type { Measurement } from '../measurement/measurement';
 import type { Spot } from '../position';
 import { WAVE_KEYS, type WeatherKey } from '../weather';
-import { type EntryDraft, mapLogFields } from './entry-draft';
+import { type EntryDraft, type LogInputs, mapLogFields } from './entry-draft';
 import { createEntryTime } from './entry-time';
 import { mergeForecast } from './merge-forecast';
 import type { LogEntry } from './records';
@@ -51,13 +50,15 @@ export function createDraftFromPrediction(ids: EntryIds, prediction: Prediction)
     draft = mergeForecast(draft, forecast, { lat: spot.lat, lon: spot.lon, time: draft.time });
   }
 
-  const { headingDeg, speedKn } = boat;
-  const scoreInputs: Partial<Record<LogFieldKey, number>> = {
-    waveHeightM,
-    wavePeriodS,
-    waveFromDeg,
-    headingDeg,
-    speedKn,
+  // A prediction stores 0 for the period and direction that a flat calm does not have.
+  const isFlatCalm = wavePeriodS === 0;
+  const inputs: LogInputs = {
+    ...draft.inputs,
+    waveHeightM: { value: waveHeightM },
+    wavePeriodS: { value: isFlatCalm ? null : wavePeriodS },
+    waveFromDeg: { value: isFlatCalm ? null : waveFromDeg },
+    headingDeg: { value: boat.headingDeg },
+    speedKn: { value: boat.speedKn },
   };
   const typedKeys: WeatherKey[] = WAVE_KEYS.filter(
     (key) => !prediction.fetchedFields.includes(key),
@@ -65,8 +66,10 @@ export function createDraftFromPrediction(ids: EntryIds, prediction: Prediction)
   return {
     ...draft,
     ...(spot && splitSpot(spot)),
-    inputs: mapLogFields((key) => ({ value: scoreInputs[key] ?? draft.inputs[key].value })),
-    fetchedFields: draft.fetchedFields.filter((key) => !typedKeys.includes(key)),
+    inputs,
+    fetchedFields: draft.fetchedFields.filter(
+      (key) => !typedKeys.includes(key) && inputs[key].value !== null,
+    ),
     isForecast: true,
     score: prediction.score,
   };
