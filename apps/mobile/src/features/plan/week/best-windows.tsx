@@ -9,6 +9,7 @@ import { Card } from '../../../ui/card';
 import { Checkbox } from '../../../ui/checkbox';
 import { Deferred } from '../../../ui/deferred';
 import { Column, Divider } from '../../../ui/layout';
+import { SaveFailedBanner } from '../../../ui/save-failed-banner';
 import { Heading, Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
 import { WindowRow } from './window-row';
@@ -32,7 +33,7 @@ export function BestWindows({
   ...rowProps
 }: BestWindowsProps): ReactNode {
   const { t } = useTranslation();
-  const [{ allowsNight }, updateSettings] = useSettings();
+  const [{ allowsNight }, updateSettings, hasSaveFailed] = useSettings();
   const windows = findBestWindows(departures, allowsNight);
   const [best] = windows;
 
@@ -60,6 +61,7 @@ export function BestWindows({
             isChecked={allowsNight}
             onChange={(isChecked) => updateSettings({ allowsNight: isChecked })}
           />
+          {hasSaveFailed && <SaveFailedBanner />}
           {best && (
             <Column>
               {windows.map((window) => (
