@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteLogEntry } from '../../../data/log-entry-repository';
 import { IconButton } from '../../../ui/button';
-import { DeleteDialog } from '../delete-dialog';
+import { DeleteDialog } from '../../../ui/delete-dialog';
 
 interface DeleteEntryButtonProps {
   entryId: string;
@@ -27,6 +27,7 @@ export function DeleteEntryButton({ entryId, onDeleted }: DeleteEntryButtonProps
           title={t('logbook.entry.deleteTitle')}
           message={t('logbook.cannotUndo')}
           deleteRecord={(database) => deleteLogEntry(database, entryId)}
+          scopes={['logbook']}
           onDeleted={() => {
             setIsConfirming(false);
             onDeleted();

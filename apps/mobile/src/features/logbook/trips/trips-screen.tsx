@@ -9,10 +9,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { deleteTrip, type TripSummary } from '../../../data/trip-repository';
 import { Button, IconButton } from '../../../ui/button';
+import { DeleteDialog } from '../../../ui/delete-dialog';
 import { EmptyState } from '../../../ui/empty-state';
 import { QueryState } from '../../../ui/query-state';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../../ui/screen';
-import { DeleteDialog } from '../delete-dialog';
 import { useTrips } from '../queries';
 import { NewTripDialog } from './new-trip-dialog';
 import { SwipeToDelete } from './swipe-to-delete';
@@ -82,6 +82,7 @@ export function TripsScreen(): ReactNode {
               : t('logbook.cannotUndo')
           }
           deleteRecord={(database) => deleteTrip(database, tripToDelete.id)}
+          scopes={['logbook']}
           onDeleted={() => setTripToDelete(null)}
           onCancel={() => setTripToDelete(null)}
         />

@@ -2,12 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { deleteMeasurement } from '../../../data/measurement-repository';
+import { DeleteDialog } from '../../../ui/delete-dialog';
 import { Column } from '../../../ui/layout';
 import { QueryState } from '../../../ui/query-state';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../../ui/screen';
 import { Heading, Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
-import { DeleteMeasurementDialog } from './delete-measurement-dialog';
 import { HistoryRow } from './history-row';
 import { useMeasurements } from './use-measurements';
 
@@ -44,7 +45,14 @@ export function ScreenWithHistory({ footer, children }: ScreenWithHistoryProps):
         }
       />
       {idToDelete !== null && (
-        <DeleteMeasurementDialog measurementId={idToDelete} onClose={() => setIdToDelete(null)} />
+        <DeleteDialog
+          title={t('measure.history.deleteTitle')}
+          message={t('measure.history.deleteMessage')}
+          deleteRecord={(database) => deleteMeasurement(database, idToDelete)}
+          scopes={['measurements', 'logbook']}
+          onDeleted={() => setIdToDelete(null)}
+          onCancel={() => setIdToDelete(null)}
+        />
       )}
     </Screen>
   );

@@ -3,21 +3,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Database } from '../../../data/database';
 import { deletePassage } from '../../../data/passage-repository';
-import { useDatabaseMutation } from '../../../services/database-hooks';
 import { goBack } from '../../../services/navigation';
 import { Button } from '../../../ui/button';
-import { Dialog } from '../../../ui/dialog';
-import { SaveFailedBanner } from '../../../ui/save-failed-banner';
+import { DeleteDialog } from '../../../ui/delete-dialog';
 
 export function DeletePassageButton({ passage }: { passage: Passage }): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending, isError } = useDatabaseMutation(['passages'], async (database) => {
+
+  async function deletePassageAndGoBack(database: Database): Promise<void> {
     await deletePassage(database, passage.id);
     // Before the queries refresh, which would show this screen as "Nothing here".
     goBack('/passages');
-  });
+  }
 
   return (
     <>
@@ -28,17 +28,13 @@ export function DeletePassageButton({ passage }: { passage: Passage }): ReactNod
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <DeleteDialog
           title={t('passage.deleteQuestion', { name: passage.name })}
           message={t('passage.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isDestructive
-          isBusy={isPending}
-          onConfirm={() => mutate()}
+          deleteRecord={deletePassageAndGoBack}
+          scopes={['passages']}
           onCancel={() => setIsConfirming(false)}
-        >
-          {isError && <SaveFailedBanner />}
-        </Dialog>
+        />
       )}
     </>
   );
