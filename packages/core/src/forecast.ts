@@ -1,9 +1,9 @@
 import type { Forecast, Outlook } from './api/responses';
-import { floorToHour, HOUR_MS } from './time/durations';
+import { roundToHour } from './time/durations';
 
 /** The outlook's hour nearest to `timeMs`, or null if the outlook does not cover it. */
 export function findForecast({ hours, ...provenance }: Outlook, timeMs: number): Forecast | null {
-  const nearestHourMs = floorToHour(timeMs + HOUR_MS / 2);
+  const nearestHourMs = roundToHour(timeMs);
   const hour = hours.find(({ time }) => Date.parse(time) === nearestHourMs);
   return hour ? { ...hour, ...provenance } : null;
 }

@@ -1,4 +1,5 @@
 import type { Position, Spot } from '@seasick/core';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { useServices } from '../services/services';
@@ -19,4 +20,14 @@ export function usePlaceLookup(): (position: Position) => Promise<Spot> {
     },
     [placeLookup, reportError],
   );
+}
+
+/** `position` with its place name and country. Undefined until the lookup has finished. */
+export function useSpotAt(position: Position, { enabled = true } = {}): Spot | undefined {
+  const lookUpSpot = usePlaceLookup();
+  return useQuery({
+    queryKey: ['place', position.lat, position.lon],
+    queryFn: () => lookUpSpot(position),
+    enabled,
+  }).data;
 }

@@ -4,6 +4,7 @@ import {
   HORIZON_PAST_MS,
   HOUR_MS,
   roundPosition,
+  roundToHour,
   WEATHER_KEYS,
   type Position,
 } from '@seasick/core';
@@ -43,8 +44,7 @@ export function createForecastService(cache: MemoryCache, credit: Credit): Forec
   return {
     async getForecast(position, timeMs) {
       const spot = await loadSpot(position);
-      const nearestHourMs = floorToHour(timeMs + HOUR_MS / 2);
-      return Object.assign(readHour(spot, nearestHourMs), getProvenance(spot, credit));
+      return Object.assign(readHour(spot, roundToHour(timeMs)), getProvenance(spot, credit));
     },
     async getOutlook(position, nowMs) {
       const spot = await loadSpot(position);

@@ -1,4 +1,4 @@
-import { clamp, toRadians } from '../numbers';
+import { clamp, toDegrees, toRadians } from '../numbers';
 import { type Position, wrapLongitude } from '../position';
 
 export interface Point {
@@ -18,5 +18,5 @@ export function projectPosition({ lat, lon }: Position): Point {
 /** The inverse of `projectPosition`. `x` may lie in any copy of the world. */
 export function unprojectPoint({ x, y }: Point): Position {
   const latRad = Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI));
-  return { lat: (latRad * 180) / Math.PI, lon: wrapLongitude((x - 0.5) * 360) };
+  return { lat: toDegrees(latRad), lon: wrapLongitude((x - 0.5) * 360) };
 }

@@ -1,4 +1,4 @@
-import { wrapDegrees } from '../numbers';
+import { toDegrees, wrapDegrees } from '../numbers';
 import { getAxisMeanG, getRecentSamples, getSampledDurationS, type MotionSample } from './samples';
 
 export interface Tilt {
@@ -9,7 +9,6 @@ export interface Tilt {
 }
 
 export const MAX_TILT_DEG = 20;
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 const RECORDING_TILT_LIMITS = [
   // Longer than a boat's roll period, so that rolling averages out and heel remains.
@@ -24,8 +23,8 @@ export function getMeanTilt(samples: MotionSample[]): Tilt {
   const y = getAxisMeanG(samples, 'y');
   const z = getAxisMeanG(samples, 'z');
   return {
-    angleDeg: Math.atan2(Math.hypot(x, y), z) * DEGREES_PER_RADIAN,
-    raisedSideDeg: wrapDegrees(Math.atan2(x, y) * DEGREES_PER_RADIAN),
+    angleDeg: toDegrees(Math.atan2(Math.hypot(x, y), z)),
+    raisedSideDeg: wrapDegrees(toDegrees(Math.atan2(x, y))),
   };
 }
 

@@ -7,6 +7,10 @@ export function floorToHour(timeMs: number): number {
   return Math.floor(timeMs / HOUR_MS) * HOUR_MS;
 }
 
+export function roundToHour(timeMs: number): number {
+  return Math.round(timeMs / HOUR_MS) * HOUR_MS;
+}
+
 /** Clock formats drop the seconds, which would show an arrival a minute before its rounded duration. */
 export function roundToMinute(timeMs: number): number {
   return Math.round(timeMs / MINUTE_MS) * MINUTE_MS;

@@ -1,10 +1,9 @@
 import type { Place, Position } from '@seasick/core';
-import { useQuery } from '@tanstack/react-query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
 import { useFormatter } from '../../../i18n/formatter';
-import { usePlaceLookup } from '../../../map/use-place-lookup';
+import { useSpotAt } from '../../../map/use-place-lookup';
 import { Icon } from '../../../ui/icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
@@ -18,12 +17,7 @@ interface PlaceNameProps {
 
 export function PlaceName({ position, storedPlace }: PlaceNameProps): ReactNode {
   const { formatPosition, formatSpot } = useFormatter();
-  const lookUpSpot = usePlaceLookup();
-  const { data: foundSpot } = useQuery({
-    queryKey: ['place', position.lat, position.lon],
-    queryFn: () => lookUpSpot(position),
-    enabled: storedPlace === null,
-  });
+  const foundSpot = useSpotAt(position, { enabled: storedPlace === null });
   const spot = storedPlace ? { ...position, ...storedPlace } : foundSpot;
   useAnnouncement(foundSpot && formatSpot(foundSpot));
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/button';
 import { SaveFailedBanner } from '../../../ui/save-failed-banner';
 import { Text } from '../../../ui/text';
+import { MAX_PINNED_FONT_SCALE } from '../../../ui/theme';
 import { useAnnouncement } from '../../../ui/use-announcement';
 
 interface SaveFooterProps {
@@ -31,7 +32,13 @@ export function SaveFooter({
     <>
       {hasSaveFailed && <SaveFailedBanner />}
       {error !== undefined && (
-        <Text role="alert" variant="caption" color="error" isCentered maxFontSizeMultiplier={1.3}>
+        <Text
+          role="alert"
+          variant="caption"
+          color="error"
+          isCentered
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {error}
         </Text>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { deleteMeasurement } from '../../../data/measurement-repository';
+import { useMeasurements } from '../../../services/use-measurements';
 import { DeleteDialog } from '../../../ui/delete-dialog';
 import { Column } from '../../../ui/layout';
 import { QueryState } from '../../../ui/query-state';
@@ -10,7 +11,6 @@ import { Screen, SCREEN_CONTENT_STYLE } from '../../../ui/screen';
 import { Heading, Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
 import { HistoryRow } from './history-row';
-import { useMeasurements } from './use-measurements';
 
 interface ScreenWithHistoryProps {
   footer: ReactNode;

@@ -4,10 +4,10 @@ import Activity from 'lucide-react-native/icons/activity';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMeasurements } from '../../../services/use-measurements';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ScreenWithHistory } from '../history/screen-with-history';
-import { useMeasurements } from '../history/use-measurements';
 import type { RunActor } from '../run/run-machine';
 import { SavedActions, UnsavedActions } from './measurement-actions';
 import { MotionFigures } from './motion-figures';

@@ -1,11 +1,10 @@
-import { getDisplayedVerdict, getPositionKey, HOUR_MS, roundToMinute } from '@seasick/core';
+import { getDisplayedVerdict, HOUR_MS, roundToMinute } from '@seasick/core';
 import { getDurationH, type Rating, type Stage, type TripWindow } from '@seasick/core/planning';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../i18n/formatter';
-import { usePlaceLookup } from '../../../map/use-place-lookup';
+import { useSpotAt } from '../../../map/use-place-lookup';
 import { Card } from '../../../ui/card';
 import { DetailRow } from '../../../ui/detail-row';
 import { Column, Divider, Row } from '../../../ui/layout';
@@ -51,12 +50,8 @@ export function DepartureSummary({
 function WorstStretch({ departure }: { departure: TripWindow }): ReactNode {
   const { t } = useTranslation();
   const { formatPosition, formatTime } = useFormatter();
-  const lookUpSpot = usePlaceLookup();
   const { stage, timeMs, comfort } = departure.worst;
-  const { data: spot } = useQuery({
-    queryKey: ['place', getPositionKey(stage.position)],
-    queryFn: () => lookUpSpot(stage.position),
-  });
+  const spot = useSpotAt(stage.position);
   const time = formatTime(timeMs, 'weekdayTime');
 
   return (

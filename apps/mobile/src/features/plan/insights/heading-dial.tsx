@@ -1,4 +1,4 @@
-import { type Boat, type Sea, wrapDegrees } from '@seasick/core';
+import { type Boat, type Sea, toDegrees, wrapDegrees } from '@seasick/core';
 import { HEADING_STEP_DEG } from '@seasick/core/planning';
 import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ const POINTER_LENGTH = 90;
 
 function createTurnGesture(onTurn: (headingDeg: number) => void): ComposedGesture {
   function turnTowards({ x, y }: { x: number; y: number }): void {
-    const angleDeg = (Math.atan2(x - DIAL_SIZE / 2, DIAL_SIZE / 2 - y) * 180) / Math.PI;
+    const angleDeg = toDegrees(Math.atan2(x - DIAL_SIZE / 2, DIAL_SIZE / 2 - y));
     onTurn(wrapDegrees(Math.round(angleDeg / HEADING_STEP_DEG) * HEADING_STEP_DEG));
   }
   return Gesture.Race(

@@ -3,9 +3,8 @@ import { findDisagreement, findOwnRecord, type OwnRecord } from '@seasick/core/p
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listMeasurements } from '../../../data/measurement-repository';
-import { useDatabaseQuery } from '../../../services/database-hooks';
 import { useSettings } from '../../../services/preferences';
+import { useMeasurements } from '../../../services/use-measurements';
 import { SeasicknessCard } from '../seasickness-card';
 import { TripLengthStepper } from '../trip-length-stepper';
 
@@ -20,7 +19,7 @@ export function TripSeasickness({
 }): ReactNode {
   const { t } = useTranslation();
   const [{ tripDurationH }] = useSettings();
-  const { data: measurements = [] } = useDatabaseQuery(['measurements'], listMeasurements);
+  const { data: measurements = [] } = useMeasurements();
   const { sickeningRmsMs2 } = useMemo(() => boatMotion(sea, boat), [sea, boat]);
 
   const exposures = [{ startH: 0, endH: tripDurationH, sickeningRmsMs2 }];
