@@ -1,4 +1,4 @@
-import { formatPosition, parseCoordinate, parsePosition } from '@seasick/core/geo';
+import { formatPosition, parsePosition } from '@seasick/core/geo';
 import fc from 'fast-check';
 
 const positions = fc.record({
@@ -116,25 +116,5 @@ describe('parsePosition', () => {
       }),
       { numRuns: 5000 },
     );
-  });
-});
-
-describe('parseCoordinate', () => {
-  test.each([
-    ['37°05.4′N', 'lat', 37.09],
-    ['-0 30', 'lon', -0.5],
-    ['1,25', 'lon', 1.25],
-  ])('reads %j as %s %d', (text, axis, expected) => {
-    expect(parseCoordinate(text, axis)).toEqual({
-      ok: true,
-      valueDeg: expect.closeTo(expected, 9),
-    });
-  });
-
-  test.each([
-    ['37 65.0 N', 'minutesOutOfRange'],
-    ['37 05.0 E', 'invalidFormat'],
-  ])('rejects the latitude %j with %s', (text, error) => {
-    expect(parseCoordinate(text, 'lat')).toEqual({ ok: false, error });
   });
 });

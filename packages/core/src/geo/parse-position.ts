@@ -14,7 +14,7 @@ interface ParseFailure {
   error: PositionError;
 }
 
-export type CoordinateResult = { ok: true; valueDeg: number } | ParseFailure;
+type CoordinateResult = { ok: true; valueDeg: number } | ParseFailure;
 export type PositionResult = { ok: true; position: Position } | ParseFailure;
 
 const AXIS_RULES = {
@@ -60,12 +60,6 @@ function normalizeNotation(text: string): string {
     .trim();
 }
 
-function findTextError(text: string): PositionError | null {
-  if (text.length > MAX_TEXT_LENGTH) return 'invalidFormat';
-  // O is east in German and west in French, and Greek Ν is south, so no other letter is guessed.
-  return /(?![NESW])\p{L}/u.test(normalizeNotation(text)) ? 'unknownLetter' : null;
-}
-
 function readCoordinate(notation: string, axis: keyof Position): CoordinateResult {
   const match = COORDINATE.exec(notation.trim());
   if (!match) return createFailure('invalidFormat');
@@ -88,21 +82,16 @@ function readCoordinate(notation: string, axis: keyof Position): CoordinateResul
   return { ok: true, valueDeg: isNegative ? 0 - magnitudeDeg : magnitudeDeg };
 }
 
-/** Reads one latitude or longitude, in any notation that `parsePosition` accepts. */
-export function parseCoordinate(text: string, axis: keyof Position): CoordinateResult {
-  const error = findTextError(text);
-  return error ? createFailure(error) : readCoordinate(normalizeNotation(text), axis);
-}
-
 /**
  * Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds. Hemispheres are
  * signs or the letters N, E, S and W. Latitude comes first unless the letters say otherwise.
  */
 export function parsePosition(text: string): PositionResult {
-  const error = findTextError(text);
-  if (error) return createFailure(error);
-
+  if (text.length > MAX_TEXT_LENGTH) return createFailure('invalidFormat');
   const notation = normalizeNotation(text);
+  // O is east in German and west in French, and Greek Ν is south, so no other letter is guessed.
+  if (/(?![NESW])\p{L}/u.test(notation)) return createFailure('unknownLetter');
+
   const [, first, second] = COORDINATE_PAIRS.map((pair) => pair.exec(notation)).find(Boolean) ?? [];
   if (first === undefined || second === undefined) return createFailure('invalidFormat');
 
