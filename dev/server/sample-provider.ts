@@ -13,12 +13,12 @@ export type WeatherFunction = (position: Position, timeMs: number) => Weather;
 /** A stand-in provider whose values come from `getWeather`. A call fails if that throws. */
 export function createSampleProvider(
   getWeather: WeatherFunction = getSampleWeather,
-  now: () => number = Date.now,
+  getNowMs: () => number = Date.now,
 ): WeatherProvider {
   return {
     credit: { name: 'Sample data (not a real forecast)', url: null },
     async fetchSeries({ part, position }) {
-      const startMs = floorToHour(now()) - PAST_DAY_COUNT * DAY_MS;
+      const startMs = floorToHour(getNowMs()) - PAST_DAY_COUNT * DAY_MS;
       const hours = Array.from({ length: HOUR_COUNT }, (_, index) =>
         getWeather(position, startMs + index * HOUR_MS),
       );

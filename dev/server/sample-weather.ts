@@ -13,7 +13,7 @@ import {
 const DEPRESSION_PERIOD_DAYS = 5.5;
 const WAVE_LAG_MS = 3 * HOUR_MS;
 
-/** Made-up weather: a pure function that is continuous in position and time. */
+/** Synthetic weather: a pure function that is continuous in position and time. */
 export function getSampleWeather(position: Position, timeMs: number): Record<WeatherKey, number> {
   const storminess = getStorminess(position, timeMs);
   const wind = getWind(position, timeMs);

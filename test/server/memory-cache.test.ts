@@ -12,7 +12,7 @@ test.each([
 ])('after %d spots, the first one needs %d loads', async (spotCount, expectedLoadCount) => {
   const loadSeries = jest.fn(async () => ({ cached: { series: SERIES, fetchedAtMs: 0 } }));
   const metrics = registerMetrics(Fastify(), new Registry());
-  const cache = createMemoryCache({ loadSeries, now: () => 0, metrics });
+  const cache = createMemoryCache({ loadSeries, getNowMs: () => 0, metrics });
   async function requestSpot(index) {
     const position = { lat: index / 100, lon: 0 };
     await cache.getSeries({ part: 'marine', position });

@@ -58,9 +58,9 @@ describe('logs and metrics hold no coordinates, client address or key', () => {
   });
 
   test('after an unexpected error', async () => {
-    const now = jest.fn(() => fixture.nowMs);
-    const server = await fixture.startServer(SETTINGS, { now });
-    now.mockImplementation(() => {
+    const getNowMs = jest.fn(() => fixture.nowMs);
+    const server = await fixture.startServer(SETTINGS, { getNowMs });
+    getNowMs.mockImplementation(() => {
       throw new RangeError(`No forecast\n    at ${QUERY}`);
     });
 

@@ -43,7 +43,7 @@ test('has no gap when a series fetched just before midnight is a day old', async
 test.each(['gzip', 'br'])('a week of varied weather is under 8 kB as %s', async (encoding) => {
   const { url } = await fixture.startServer(
     {},
-    { provider: createSampleProvider(), now: Date.now },
+    { provider: createSampleProvider(), getNowMs: Date.now },
   );
 
   const body = await getCompressedBody(`${url}/api/outlook?lat=50.79&lon=-1.37`, encoding);

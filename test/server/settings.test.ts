@@ -67,8 +67,8 @@ test.each([
   ['TRUSTED_PROXIES', 'true'],
   ['LOG_LEVEL', 'verbose'],
 ])('%s=%s is refused by name, without its value', (name, value) => {
-  const parse = () => parseSettings({ ...REQUIRED_SETTINGS, [name]: value });
+  const parseInvalidSettings = () => parseSettings({ ...REQUIRED_SETTINGS, [name]: value });
 
-  expect(parse).toThrow(new RegExp(`^${name} (must|is) `));
-  expect(parse).not.toThrow(String(value));
+  expect(parseInvalidSettings).toThrow(new RegExp(`^${name} (must|is) `));
+  expect(parseInvalidSettings).not.toThrow(String(value));
 });

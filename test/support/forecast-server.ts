@@ -21,7 +21,7 @@ export async function startForecastServer({ getWeather, now }: ForecastServerOpt
     rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
     trustedProxies: [],
     logger: { level: 'silent' },
-    now,
+    getNowMs: now,
   });
   await allowBrowserPreview(app);
   return {

@@ -45,10 +45,10 @@ export function buildBody(
   const startS = (Math.floor(timeMs / 1000 / DAY_S) - pastDayCount) * DAY_S;
   const timesS = Array.from({ length: dayCount * 24 }, (_, index) => startS + index * HOUR_S);
   const timeFormat = query.get('timeformat') ?? 'iso8601';
-  const toIso = (timeS: number) => new Date(timeS * 1000).toISOString().slice(0, 16);
+  const formatIsoTime = (timeS: number) => new Date(timeS * 1000).toISOString().slice(0, 16);
 
   const hourly: Record<string, unknown[]> = {
-    time: timeFormat === 'unixtime' ? timesS : timesS.map(toIso),
+    time: timeFormat === 'unixtime' ? timesS : timesS.map(formatIsoTime),
   };
   const hourlyUnits: Record<string, string> = { time: timeFormat };
   for (const [name, [unit, getValue]] of Object.entries(VARIABLES)) {
@@ -81,12 +81,17 @@ export function respondWithError(status: number, reason: string, headers = {}): 
 export const neverRespond: MockHandler = () => {};
 
 /** Serves both of Open-Meteo's endpoints on an ephemeral loopback port. */
-export async function startOpenMeteoMock(now = Date.now) {
+export async function startOpenMeteoMock(getNowMs = Date.now) {
   const calls: MockCall[] = [];
   const handlers = { marine: respondWithSeries(), forecast: respondWithSeries() };
   const server = createServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url ?? '', 'http://localhost');
-    const call = { path: pathname, query: searchParams, headers: request.headers, timeMs: now() };
+    const call = {
+      path: pathname,
+      query: searchParams,
+      headers: request.headers,
+      timeMs: getNowMs(),
+    };
     calls.push(call);
     if (pathname === '/v1/marine') handlers.marine(call, response);
     else if (pathname === '/v1/forecast') handlers.forecast(call, response);

@@ -23,8 +23,8 @@ export async function waitUntil(isDone) {
   }
 }
 
-/** Requests default to one spot in the Solent, at the time that `now` returns. */
-export function createApiClient(url, now = Date.now) {
+/** Requests default to one spot in the Solent, at the time that `getNowMs` returns. */
+export function createApiClient(url, getNowMs = Date.now) {
   async function getPath(path, headers = {}) {
     const response = await fetch(`${url}${path}`, { headers });
     const body = JSON.parse(await response.text());
@@ -33,7 +33,12 @@ export function createApiClient(url, now = Date.now) {
   return {
     getPath,
     getForecast(parameters = {}, headers = {}) {
-      const query = { lat: 50.79, lon: -1.37, time: new Date(now()).toISOString(), ...parameters };
+      const query = {
+        lat: 50.79,
+        lon: -1.37,
+        time: new Date(getNowMs()).toISOString(),
+        ...parameters,
+      };
       return getPath(`/api/forecast?${new URLSearchParams(query)}`, headers);
     },
     getOutlook: () => getPath('/api/outlook?lat=50.79&lon=-1.37'),
@@ -43,7 +48,7 @@ export function createApiClient(url, now = Date.now) {
 /** Gives each test of a file an empty database, a provider mock and a clock set to START_TIME. */
 export function setUpServerFixture() {
   const cleanups = [];
-  const now = () => fixture.nowMs;
+  const getNowMs = () => fixture.nowMs;
   const getSettings = (overrides) => ({
     ...createServerSettings(fixture.database.url, fixture.provider.url),
     ...overrides,
@@ -67,12 +72,12 @@ export function setUpServerFixture() {
         migrationsDirectory: MIGRATIONS_DIRECTORY,
         logger: { level: 'trace', stream: { write: (line) => logLines.push(JSON.parse(line)) } },
         metricsRegistry,
-        now,
+        getNowMs,
         ...dependencyOverrides,
       });
       fixture.addCleanup(() => app.close());
       const url = await app.listen({ host: '127.0.0.1', port: 0 });
-      return { url, logLines, metricsRegistry, ...createApiClient(url, now) };
+      return { url, logLines, metricsRegistry, ...createApiClient(url, getNowMs) };
     },
 
     /** Starts a replica through the production entry point, which uses the real clock. */
@@ -89,7 +94,7 @@ export function setUpServerFixture() {
   });
   beforeEach(async () => {
     fixture.nowMs = Date.parse(START_TIME);
-    fixture.provider = await startOpenMeteoMock(now);
+    fixture.provider = await startOpenMeteoMock(getNowMs);
   });
   afterEach(async () => {
     await fixture.provider.close();

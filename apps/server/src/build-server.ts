@@ -22,12 +22,11 @@ interface ServerDependencies extends HttpServerOptions {
   databaseUrl: string;
   migrationsDirectory: string;
   metricsRegistry?: Registry;
-  /** Returns the time in Unix milliseconds. */
-  now?: () => number;
+  getNowMs?: () => number;
 }
 
 export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const { provider, databaseUrl, migrationsDirectory, now = Date.now } = dependencies;
+  const { provider, databaseUrl, migrationsDirectory, getNowMs = Date.now } = dependencies;
   const app = await createHttpServer(dependencies);
   const { log } = app;
   const metrics = registerMetrics(app, dependencies.metricsRegistry ?? new Registry());
@@ -35,12 +34,12 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   const database = await openDatabase({ databaseUrl, migrationsDirectory, log, metrics });
   app.addHook('onClose', () => database.close());
   const store = createSeriesStore(database, provider.credit.name);
-  await scheduleCleanup(app, store, now);
+  await scheduleCleanup(app, store, getNowMs);
 
-  const providerClient = createProviderClient({ provider, now, log, metrics });
-  const loadSeries = createSeriesLoader({ store, providerClient, now });
-  const cache = createMemoryCache({ loadSeries, now, metrics });
-  registerForecastRoutes(app, createForecastService(cache, provider.credit), now);
+  const providerClient = createProviderClient({ provider, getNowMs, log, metrics });
+  const loadSeries = createSeriesLoader({ store, providerClient, getNowMs });
+  const cache = createMemoryCache({ loadSeries, getNowMs, metrics });
+  registerForecastRoutes(app, createForecastService(cache, provider.credit), getNowMs);
   registerServiceRoutes(app, database);
   return app;
 }
@@ -48,9 +47,10 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
 async function scheduleCleanup(
   app: FastifyInstance,
   store: SeriesStore,
-  now: () => number,
+  getNowMs: () => number,
 ): Promise<void> {
-  const deleteExpiredRows = (): Promise<void> => store.deleteRowsFetchedBefore(now() - MAX_AGE_MS);
+  const deleteExpiredRows = (): Promise<void> =>
+    store.deleteRowsFetchedBefore(getNowMs() - MAX_AGE_MS);
   await deleteExpiredRows();
   const timer = setInterval(() => void deleteExpiredRows(), CLEANUP_INTERVAL_MS);
   app.addHook('onClose', async () => clearInterval(timer));

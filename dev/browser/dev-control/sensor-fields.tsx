@@ -1,6 +1,6 @@
 import { type ReactNode, useState, useSyncExternalStore } from 'react';
 
-import { MADE_UP_RUNS } from '../motion/made-up-runs';
+import { SYNTHETIC_RUNS } from '../motion/synthetic-runs';
 import type { ReplaySensor } from '../motion/replay-sensor';
 import { styles } from './styles';
 
@@ -10,7 +10,7 @@ export function SensorFields({ sensor }: { sensor: ReplaySensor }): ReactNode {
   const { selectedRun } = useSyncExternalStore(sensor.watchState, sensor.getState);
   const [fileError, setFileError] = useState<string | null>(null);
   // The selected run is an extra option when it came from a file.
-  const runs = [...new Set([...Object.values(MADE_UP_RUNS), null, selectedRun])];
+  const runs = [...new Set([...Object.values(SYNTHETIC_RUNS), null, selectedRun])];
 
   async function loadFile(file: File | undefined): Promise<void> {
     if (!file) return;

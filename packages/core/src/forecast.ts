@@ -9,7 +9,7 @@ export function findForecast({ hours, ...provenance }: Outlook, timeMs: number):
 }
 
 /** Why a forecast has no waves: the provider failed, or its model has none at that position. */
-export function findWaveGap(forecast: Forecast): 'unavailable' | 'noWaves' | null {
+export function findMissingWavesReason(forecast: Forecast): 'unavailable' | 'noWaves' | null {
   if (forecast.unavailable.includes('marine')) return 'unavailable';
   return forecast.waveHeightM === null || forecast.wavePeriodS === 0 ? 'noWaves' : null;
 }

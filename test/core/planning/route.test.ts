@@ -1,8 +1,8 @@
 import {
-  canRate,
+  canRateItinerary,
   createPassageItinerary,
   getDurationH,
-  isTooLong,
+  exceedsForecastHorizon,
   listLegs,
   sampleRoute,
   sumDistancesM,
@@ -77,11 +77,13 @@ test('60 NM at 6 kn takes 10 hours', () => {
 });
 
 test('a passage at a speed of 0 cannot be rated', () => {
-  expect(canRate(createPassageItinerary(sampleRoute(DUE_SOUTH), 0, null))).toBe(false);
+  expect(canRateItinerary(createPassageItinerary(sampleRoute(DUE_SOUTH), 0, null))).toBe(false);
 });
 
 test('a passage of 200 hours is too long for the forecast', () => {
-  expect(isTooLong(createPassageItinerary(sampleRoute(DUE_SOUTH), 0.3, null))).toBe(true);
+  expect(exceedsForecastHorizon(createPassageItinerary(sampleRoute(DUE_SOUTH), 0.3, null))).toBe(
+    true,
+  );
 });
 
 test('a return trip leaves after the stay, on the reciprocal heading, through the same points', () => {

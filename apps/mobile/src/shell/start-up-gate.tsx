@@ -17,7 +17,7 @@ interface StartUp {
 
 export const StartUpContext = createContext<StartUp | null>(null);
 
-/** Holds back the screens until the database has opened. The router above it starts meanwhile. */
+/** Renders no screen until the database has opened. The router above it starts meanwhile. */
 export function StartUpGate({ children }: PropsWithChildren): ReactNode {
   const { deviceLocale, database, error, retry } = useRequiredContext(
     StartUpContext,

@@ -22,7 +22,7 @@ interface DialogProps {
   children?: ReactNode;
 }
 
-/** A question with two answers. It is visible while it is mounted. */
+/** A confirmation dialog. It is visible while it is mounted. */
 export function Dialog({
   title,
   message,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from './dialog';
 
-/** Asks before any way out of a screen: its Back button, the swipe, or Android's Back. */
+/** Asks for confirmation on leaving by the Back button, the swipe, or Android's Back. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -22,12 +22,16 @@ export interface MemoryCache {
 
 interface MemoryCacheOptions {
   loadSeries: SeriesLoader;
-  now: () => number;
+  getNowMs: () => number;
   metrics: Metrics;
 }
 
 /** A bounded cache in front of `loadSeries`. Concurrent requests for a key share one load. */
-export function createMemoryCache({ loadSeries, now, metrics }: MemoryCacheOptions): MemoryCache {
+export function createMemoryCache({
+  loadSeries,
+  getNowMs,
+  metrics,
+}: MemoryCacheOptions): MemoryCache {
   const cache = new LRUCache<string, PackedSeries>({ max: MAX_SPOT_COUNT * FORECAST_PARTS.length });
   const pendingLoads = new Map<string, Promise<CacheResult>>();
 
@@ -40,7 +44,7 @@ export function createMemoryCache({ loadSeries, now, metrics }: MemoryCacheOptio
       newest = packSeries(loaded);
       cache.set(cacheKey, newest);
     }
-    const series = newest && isServable(newest.fetchedAtMs, now()) ? newest : null;
+    const series = newest && isServable(newest.fetchedAtMs, getNowMs()) ? newest : null;
     if (error) metrics.refreshFailures.inc({ code: error.code, served: series ? 'stale' : 'none' });
     return { series, error };
   }
@@ -49,7 +53,7 @@ export function createMemoryCache({ loadSeries, now, metrics }: MemoryCacheOptio
     async getSeries(key) {
       const cacheKey = `${key.part} ${key.position.lat} ${key.position.lon}`;
       const series = cache.get(cacheKey);
-      if (series && isFresh(series.fetchedAtMs, now())) return { series };
+      if (series && isFresh(series.fetchedAtMs, getNowMs())) return { series };
 
       let pendingLoad = pendingLoads.get(cacheKey);
       if (!pendingLoad) {

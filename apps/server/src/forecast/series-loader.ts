@@ -21,7 +21,7 @@ export type SeriesLoader = (key: SeriesKey) => Promise<SeriesResult>;
 interface SeriesLoaderOptions {
   store: SeriesStore;
   providerClient: ProviderClient;
-  now: () => number;
+  getNowMs: () => number;
 }
 
 /**
@@ -32,11 +32,11 @@ interface SeriesLoaderOptions {
 export function createSeriesLoader({
   store,
   providerClient,
-  now,
+  getNowMs,
 }: SeriesLoaderOptions): SeriesLoader {
   async function refreshSeries(key: SeriesKey, row: SeriesRow | null): Promise<SeriesResult> {
     try {
-      const cached = { series: await providerClient.fetchSeries(key), fetchedAtMs: now() };
+      const cached = { series: await providerClient.fetchSeries(key), fetchedAtMs: getNowMs() };
       await store.saveSeries(key, cached);
       return { cached };
     } catch (error) {
@@ -57,9 +57,9 @@ export function createSeriesLoader({
 
   return async function loadSeries(key): Promise<SeriesResult> {
     const row = await store.readRow(key);
-    if (row?.cached && isFresh(row.cached.fetchedAtMs, now())) return { cached: row.cached };
+    if (row?.cached && isFresh(row.cached.fetchedAtMs, getNowMs())) return { cached: row.cached };
 
-    const leaseOptions = { staleAtMs: now() - REFRESH_AGE_MS, durationMs: LEASE_DURATION_MS };
+    const leaseOptions = { staleAtMs: getNowMs() - REFRESH_AGE_MS, durationMs: LEASE_DURATION_MS };
     if (await store.acquireLease(key, leaseOptions)) return refreshSeries(key, row);
 
     const finalRow = await waitForLeaseHolder(key);
@@ -67,7 +67,7 @@ export function createSeriesLoader({
     if (finalRow?.leaseStatus !== 'released') return loadSeries(key);
 
     const { cached } = finalRow;
-    if (cached && isFresh(cached.fetchedAtMs, now())) return { cached };
+    if (cached && isFresh(cached.fetchedAtMs, getNowMs())) return { cached };
     return { cached, error: new ProviderError('failed_on_other_replica') };
   };
 }

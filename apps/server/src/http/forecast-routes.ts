@@ -24,7 +24,7 @@ const ERROR_RESPONSES = {
 export function registerForecastRoutes(
   app: FastifyInstance,
   service: ForecastService,
-  now: () => number,
+  getNowMs: () => number,
 ): void {
   const router = app.withTypeProvider<ZodTypeProvider>();
 
@@ -41,7 +41,7 @@ export function registerForecastRoutes(
     },
     async ({ query }, reply) => {
       const timeMs = Date.parse(query.time);
-      if (isWithinHorizon(timeMs - now())) return service.getForecast(query, timeMs);
+      if (isWithinHorizon(timeMs - getNowMs())) return service.getForecast(query, timeMs);
       return reply.code(400).send({
         code: TIME_OUT_OF_RANGE,
         message: 'time must be from 24 hours ago to 7 days ahead',
@@ -58,7 +58,7 @@ export function registerForecastRoutes(
         response: { 200: outlookSchema, ...ERROR_RESPONSES },
       },
     },
-    ({ query }) => service.getOutlook(query, now()),
+    ({ query }) => service.getOutlook(query, getNowMs()),
   );
 }
 

@@ -14,7 +14,7 @@ interface CircuitBreaker {
 }
 
 /** Opens for as long as the provider asks, and with exponential backoff on repeated failures. */
-export function createCircuitBreaker(now: () => number): CircuitBreaker {
+export function createCircuitBreaker(getNowMs: () => number): CircuitBreaker {
   let consecutiveFailureCount = 0;
   let openUntilMs = 0;
 
@@ -24,14 +24,14 @@ export function createCircuitBreaker(now: () => number): CircuitBreaker {
   }
 
   return {
-    getRemainingOpenMs: () => Math.max(0, openUntilMs - now()),
+    getRemainingOpenMs: () => Math.max(0, openUntilMs - getNowMs()),
     recordSuccess() {
       consecutiveFailureCount = 0;
     },
     recordFailure(retryAfterMs = 0) {
       consecutiveFailureCount += 1;
       const openMs = Math.max(getBackoffMs(), Math.min(retryAfterMs, MAX_RETRY_AFTER_MS));
-      openUntilMs = Math.max(openUntilMs, now() + openMs);
+      openUntilMs = Math.max(openUntilMs, getNowMs() + openMs);
     },
   };
 }

@@ -21,7 +21,7 @@ export interface ProviderClient {
 
 interface ProviderClientOptions {
   provider: WeatherProvider;
-  now: () => number;
+  getNowMs: () => number;
   log: FastifyBaseLogger;
   metrics: Metrics;
 }
@@ -37,10 +37,10 @@ export function createProviderClient(options: ProviderClientOptions): ProviderCl
 
 function createPartClient(
   part: ForecastPart,
-  { provider, now, log, metrics }: ProviderClientOptions,
+  { provider, getNowMs, log, metrics }: ProviderClientOptions,
 ): ProviderClient {
   const enqueueCall = pLimit(CONCURRENCY_PER_PART);
-  const breaker = createCircuitBreaker(now);
+  const breaker = createCircuitBreaker(getNowMs);
   let lastTimeoutAtMs = -Infinity;
 
   async function callProvider(key: SeriesKey): Promise<Series> {

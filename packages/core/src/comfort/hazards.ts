@@ -15,7 +15,7 @@ export interface Hazard {
   level: HazardLevel;
 }
 
-/** What the comfort score cannot see. docs/model.md gives the basis of each threshold. */
+/** Conditions that the score does not model. docs/model.md gives the basis of each threshold. */
 export function findHazards(sea: Sea, boat: Boat): Hazard[] {
   return [...findWaveHazards(sea, boat), ...findWeatherHazards(sea)];
 }
@@ -41,10 +41,10 @@ export function mergeHazards(hazards: Hazard[]): Hazard[] {
   return [...merged.values()];
 }
 
-/** A danger replaces the two cheerful verdicts. The score itself never changes. */
+/** A danger replaces verdicts v1 and v2. The score itself never changes. */
 export function getDisplayedVerdict(verdict: Verdict, hazards: Hazard[]): Verdict | 'dangerous' {
-  const isCheerful = verdict === 'v1' || verdict === 'v2';
-  return isCheerful && hazards.some(({ level }) => level === 'danger') ? 'dangerous' : verdict;
+  const isComfortable = verdict === 'v1' || verdict === 'v2';
+  return isComfortable && hazards.some(({ level }) => level === 'danger') ? 'dangerous' : verdict;
 }
 
 function findWaveHazards(sea: Sea, boat: Boat): Hazard[] {

@@ -1,5 +1,5 @@
 import type { Forecast } from '../api/responses';
-import { findWaveGap } from '../forecast';
+import { findMissingWavesReason } from '../forecast';
 import { getDistanceM } from '../geo/great-circle';
 import { HOUR_MS } from '../time/durations';
 import { type Weather, WEATHER_KEYS, type WeatherKey } from '../weather';
@@ -17,7 +17,9 @@ export function mergeForecast(
   forecast: Forecast,
   request: FetchRequest,
 ): EntryDraft {
-  const weather: Weather = findWaveGap(forecast) ? { ...forecast, ...NO_WAVES } : forecast;
+  const weather: Weather = findMissingWavesReason(forecast)
+    ? { ...forecast, ...NO_WAVES }
+    : forecast;
   // After a partial provider failure, null means unknown and must not erase an earlier value.
   const retainedKeys =
     forecast.unavailable.length > 0

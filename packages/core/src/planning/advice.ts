@@ -4,7 +4,7 @@ import { type Comfort, predictComfort } from '../comfort/predict-comfort';
 import { roundTo, wrapDegrees } from '../numbers';
 import type { Sea } from '../weather';
 
-/** How the same sea treats the boat on one heading and speed. */
+/** The comfort and hazards at one heading and speed. */
 export interface Course {
   boat: Boat;
   comfort: Comfort;

@@ -8,7 +8,7 @@ const MAX_WINDOW_COUNT = 3;
 /** Departures closer than this are one window shifted a little, not an alternative. */
 const MIN_WINDOW_SPACING_MS = 12 * HOUR_MS;
 
-/** The best departures, best first. Empty when none is free of hazards and above the bucket bands. */
+/** Best first. A departure qualifies when it has no hazard and a verdict of v3 or better. */
 export function findBestWindows(departures: Rating[], allowsNight: boolean): TripWindow[] {
   const candidates = departures
     .filter(isAcceptable)

@@ -49,12 +49,12 @@ export function getDurationH(stages: Stage[]): number {
   return stages.at(-1)?.endH ?? 0;
 }
 
-export function isTooLong(stages: Stage[]): boolean {
+export function exceedsForecastHorizon(stages: Stage[]): boolean {
   return getDurationH(stages) > HORIZON_FUTURE_MS / HOUR_MS;
 }
 
-export function canRate(stages: Stage[]): boolean {
-  return stages.length > 0 && !isTooLong(stages);
+export function canRateItinerary(stages: Stage[]): boolean {
+  return stages.length > 0 && !exceedsForecastHorizon(stages);
 }
 
 function scheduleSegments(segments: Segment[], speedKn: number, departureH: number): Stage[] {

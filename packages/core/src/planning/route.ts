@@ -12,7 +12,7 @@ const MIN_LEG_DISTANCE_M = 1;
 export interface Segment {
   from: Position;
   to: Position;
-  /** The midpoint, whose forecast stands for the whole segment. */
+  /** The midpoint, whose forecast is used for the whole segment. */
   position: Position;
   /** The course at the midpoint, in whole degrees. */
   headingDeg: number;

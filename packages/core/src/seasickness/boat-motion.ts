@@ -13,7 +13,7 @@ export interface BoatMotion {
   sickeningRmsMs2: number;
 }
 
-/** The box that stands in for the underwater body. */
+/** The box that approximates the underwater body. */
 interface Hull {
   waterlineM: number;
   beamM: number;

@@ -13,7 +13,7 @@ import { ListRow } from '../../ui/list-row';
 import { useLiveOutlook } from './spot/use-live-outlook';
 import { openWeek } from './spot/week-route';
 
-/** The ways from Predict into planning. */
+/** Links from Predict to the planning screens. */
 export function PlanLinks({ spot }: { spot: Spot | null }): ReactNode {
   const { t } = useTranslation();
   const { data: savedOutlooks = [] } = useDatabaseQuery(['outlooks'], listSpotOutlooks);
@@ -38,7 +38,7 @@ export function PlanLinks({ spot }: { spot: Spot | null }): ReactNode {
 
 function WeekLink({ spot }: { spot: Spot }): ReactNode {
   const { t } = useTranslation();
-  // Fetched as soon as the spot is picked, so that its week is on the phone when the signal goes.
+  // Prefetches and stores the outlook, so that it is available offline later.
   useLiveOutlook(spot);
   return (
     <ListRow

@@ -1,6 +1,6 @@
 import {
   type FieldInput,
-  findWaveGap,
+  findMissingWavesReason,
   type Prediction,
   type Spot,
   WAVE_KEYS,
@@ -64,7 +64,7 @@ export function reduceSeaForm(form: SeaForm, action: SeaFormAction): SeaForm {
     case 'timeSelected':
       return { ...form, selectedTimeMs: action.timeMs };
     case 'requested':
-      // Old values must never stand under a new time or place.
+      // The previous values belong to another time or position, so they are cleared.
       return {
         ...form,
         request: action.request,
@@ -85,8 +85,8 @@ export function reduceSeaForm(form: SeaForm, action: SeaFormAction): SeaForm {
 }
 
 function applyForecast(form: SeaForm, forecast: Forecast): SeaForm {
-  const waveGap = findWaveGap(forecast);
-  if (waveGap) return { ...form, forecast, status: waveGap };
+  const missingWavesReason = findMissingWavesReason(forecast);
+  if (missingWavesReason) return { ...form, forecast, status: missingWavesReason };
 
   const { waveHeightM, wavePeriodS, waveFromDeg } = forecast;
   return {

@@ -12,7 +12,7 @@ import { ON_VERDICT_COLORS, SPACE, useTheme } from '../theme';
 interface ScoreBadgeProps {
   /** Null is unknown: an empty dashed cell. */
   score: number | null;
-  /** A hazard takes the comfort colour away. */
+  /** A hazard overrides the verdict's colour. */
   hasHazard?: boolean;
 }
 

@@ -1,4 +1,4 @@
-import { findWaveGap } from '@seasick/core';
+import { findMissingWavesReason } from '@seasick/core';
 import type { Forecast } from '@seasick/core/api';
 import {
   type FetchRequest,
@@ -83,6 +83,7 @@ function FetchResultBanner({ forecast }: { forecast: Forecast }): ReactNode {
   const { t } = useTranslation();
   if (forecast.unavailable.length > 0)
     return <Banner tone="caution" message={t('logbook.entry.fetchIncomplete')} />;
-  if (findWaveGap(forecast)) return <Banner tone="info" message={t('forecast.failures.noWaves')} />;
+  if (findMissingWavesReason(forecast))
+    return <Banner tone="info" message={t('forecast.failures.noWaves')} />;
   return <Banner tone="success" message={t('logbook.entry.fetched')} />;
 }

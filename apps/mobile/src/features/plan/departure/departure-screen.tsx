@@ -1,5 +1,5 @@
 import {
-  canRate,
+  canRateItinerary,
   createPassageItinerary,
   listExposures,
   rateDepartures,
@@ -42,7 +42,7 @@ function LoadedDepartureScreen({ passage, outlooks }: LoadedPassage): ReactNode 
   // A departure that has passed is no longer among the week's hours.
   const [departure] = useMemo(() => {
     const timesMs = weekHoursMs.filter((timeMs) => timeMs === Date.parse(time));
-    return canRate(stages) ? rateDepartures(stages, outlooks, boat, timesMs) : [];
+    return canRateItinerary(stages) ? rateDepartures(stages, outlooks, boat, timesMs) : [];
   }, [stages, outlooks, boat, weekHoursMs, time]);
 
   return (
@@ -108,7 +108,7 @@ function DepartureSections({
   );
 }
 
-/** A hazard takes the comfort colour away, and null draws a dashed line. */
+/** A hazard overrides the verdict's colour, and null draws a dashed line. */
 function getSegmentColor({ worst, hazards }: Rating): ColorName | null {
   if (!worst) return null;
   return hazards.length > 0 ? 'error' : worst.comfort.verdict;

@@ -1,5 +1,5 @@
 import { getPositionKey } from '@seasick/core';
-import { canRate, createPassageItinerary, sampleRoute } from '@seasick/core/planning';
+import { canRateItinerary, createPassageItinerary, sampleRoute } from '@seasick/core/planning';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -64,7 +64,7 @@ function LoadedPassageScreen({ passage, outlooks }: LoadedPassage): ReactNode {
         pointCount={positions.length}
       />
       <PlanCard passage={passage} stages={stages} />
-      {hasOutlooks && canRate(stages) && (
+      {hasOutlooks && canRateItinerary(stages) && (
         <PassageDepartures passage={passage} stages={stages} outlooks={outlooks} />
       )}
       <RouteMap waypoints={passage.waypoints} />

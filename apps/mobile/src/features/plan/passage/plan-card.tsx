@@ -1,7 +1,7 @@
 import { PREDICT_FIELDS } from '@seasick/core';
 import {
   getDurationH,
-  isTooLong,
+  exceedsForecastHorizon,
   type Passage,
   type Stage,
   STAY_DURATIONS_H,
@@ -77,7 +77,7 @@ export function PlanCard({ passage, stages }: { passage: Passage; stages: Stage[
           />
         </>
       )}
-      {isTooLong(stages) && (
+      {exceedsForecastHorizon(stages) && (
         <Banner
           tone="caution"
           message={t('passage.plan.tooLong')}

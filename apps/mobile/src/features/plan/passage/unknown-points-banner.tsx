@@ -15,14 +15,17 @@ export function UnknownPointsBanner({
   const { t } = useTranslation();
   // A return trip passes each position twice.
   const positions = [...new Set(stages.map(({ position }) => position))];
-  const missing = positions.filter(
+  const missingCount = positions.filter(
     (position) => !outlooks[getPositionKey(position)]?.hours.some(hasWaves),
   ).length;
   return (
-    missing > 0 && (
+    missingCount > 0 && (
       <Banner
         tone="caution"
-        message={t('passage.departures.unknownPoints', { missing, total: positions.length })}
+        message={t('passage.departures.unknownPoints', {
+          missing: missingCount,
+          total: positions.length,
+        })}
         detail={t('passage.departures.unknownPointsDetail')}
       />
     )

@@ -35,14 +35,10 @@ export function useOutlookDownload(passageId: string): OutlookDownload {
   const refreshOutlooks = (): Promise<void> =>
     queryClient.invalidateQueries({ queryKey: getQueryKey(['outlooks', passageId]) });
 
-  async function downloadOne(position: Position): Promise<DownloadFailure | null> {
+  async function downloadOutlook(position: Position): Promise<DownloadFailure | null> {
     try {
-      await savePassageOutlook(
-        database,
-        passageId,
-        position,
-        await fetchOutlook(outlookSource, position),
-      );
+      const outlook = await fetchOutlook(outlookSource, position);
+      await savePassageOutlook(database, passageId, position, outlook);
       return null;
     } catch (error) {
       if (error instanceof ForecastError) return error.failure;
@@ -51,13 +47,14 @@ export function useOutlookDownload(passageId: string): OutlookDownload {
     }
   }
 
-  async function downloadAll(positions: Position[], signal: AbortSignal): Promise<void> {
-    let done = 0;
+  async function downloadOutlooks(positions: Position[], signal: AbortSignal): Promise<void> {
+    let doneCount = 0;
     setFailure(null);
-    setProgress({ done, total: positions.length });
+    setProgress({ done: 0, total: positions.length });
     const failures = await pLimit(MAX_CONCURRENT_REQUESTS).map(positions, async (position) => {
-      const outcome = signal.aborted ? null : await downloadOne(position);
-      if (!signal.aborted) setProgress({ done: ++done, total: positions.length });
+      const outcome = signal.aborted ? null : await downloadOutlook(position);
+      doneCount += 1;
+      if (!signal.aborted) setProgress({ done: doneCount, total: positions.length });
       return outcome;
     });
     await refreshOutlooks();
@@ -72,7 +69,7 @@ export function useOutlookDownload(passageId: string): OutlookDownload {
     start(positions) {
       controller.current?.abort();
       controller.current = new AbortController();
-      void downloadAll(positions, controller.current.signal);
+      void downloadOutlooks(positions, controller.current.signal);
     },
     cancel() {
       controller.current?.abort();

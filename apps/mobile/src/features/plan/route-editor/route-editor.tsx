@@ -35,7 +35,7 @@ export function RouteEditor({ passage }: { passage: Passage | null }): ReactNode
   const { waypoints, selectedIndex } = draft;
   const segments = sampleRoute(waypoints);
 
-  // Leaving waits for the render in which the guard is off.
+  // Navigates from an effect, because the guard must first render with `hasChanges` off.
   useEffect(() => {
     if (savedId !== null) router.dismissTo({ pathname: '/passage', params: { id: savedId } });
   }, [savedId]);

@@ -40,17 +40,17 @@ export function SavePassageDialog({
 
   function submitPassage(): void {
     if (!isValid) return;
-    const now = new Date(getNowMs()).toISOString();
-    const saved = {
+    const savedAt = new Date(getNowMs()).toISOString();
+    const editedPassage = {
       id: createId(),
-      createdAt: now,
+      createdAt: savedAt,
       stayH: null,
       ...passage,
       name,
       waypoints,
-      updatedAt: now,
+      updatedAt: savedAt,
     };
-    mutate(saved, { onSuccess: () => onSaved(saved.id) });
+    mutate(editedPassage, { onSuccess: () => onSaved(editedPassage.id) });
   }
 
   return (

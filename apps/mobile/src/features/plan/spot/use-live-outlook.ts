@@ -14,7 +14,7 @@ interface LiveOutlook {
   isSaved: boolean;
 }
 
-/** Fetches a spot's outlook and keeps it on the phone. */
+/** Fetches a spot's outlook and stores it in the database. */
 export function useLiveOutlook(spot: Spot): UseQueryResult<LiveOutlook> {
   const { outlookSource, reportError } = useServices();
   const database = useDatabase();
@@ -32,7 +32,7 @@ export function useLiveOutlook(spot: Spot): UseQueryResult<LiveOutlook> {
     return { outlook, isSaved: true };
   }
 
-  // The database is the lasting copy, so nothing stays in memory once no screen shows the spot.
+  // The database holds the persistent copy, so nothing stays in memory once no screen shows the spot.
   return useQuery({
     queryKey: ['outlook', getPositionKey(spot)],
     queryFn: fetchAndSave,

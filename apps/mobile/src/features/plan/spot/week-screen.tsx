@@ -29,10 +29,11 @@ function SpotWeekScreen({ spot }: { spot: Spot }): ReactNode {
   const { t } = useTranslation();
   const { formatAge } = useFormatter();
   const nowMs = useNowMs();
-  const live = useLiveOutlook(spot);
-  const saved = useSavedOutlook(spot);
-  const outlook = live.data?.outlook ?? saved.data;
-  const failureMessage = live.isError && t(`forecast.failures.${getForecastFailure(live.error)}`);
+  const liveQuery = useLiveOutlook(spot);
+  const savedQuery = useSavedOutlook(spot);
+  const outlook = liveQuery.data?.outlook ?? savedQuery.data;
+  const failureMessage =
+    liveQuery.isError && t(`forecast.failures.${getForecastFailure(liveQuery.error)}`);
 
   return (
     <Screen
@@ -43,8 +44,8 @@ function SpotWeekScreen({ spot }: { spot: Spot }): ReactNode {
           variant="plain"
           icon={RefreshCw}
           label={t('plan.week.refresh')}
-          isDisabled={live.isFetching}
-          onPress={() => void live.refetch()}
+          isDisabled={liveQuery.isFetching}
+          onPress={() => void liveQuery.refetch()}
         />
       }
     >
@@ -57,7 +58,7 @@ function SpotWeekScreen({ spot }: { spot: Spot }): ReactNode {
           })}
         />
       )}
-      {live.data?.isSaved === false && <SaveFailedBanner />}
+      {liveQuery.data?.isSaved === false && <SaveFailedBanner />}
       {outlook && <SpotWeek spot={spot} outlook={outlook} />}
       {!outlook &&
         (failureMessage ? (

@@ -21,11 +21,17 @@ const DRAWINGS: Record<BoatType, { hull: string; topsides: string }> = {
 };
 
 export function HullDrawing({ type, color }: { type: BoatType; color: ColorName }): ReactNode {
-  const ink = useTheme().colors[color];
+  const strokeColor = useTheme().colors[color];
   return (
     <Svg aria-hidden width={64} height={50} viewBox="0 0 64 50">
-      <G fill="none" stroke={ink} strokeWidth={1.8} strokeLinejoin="round" strokeLinecap="round">
-        <Path d={DRAWINGS[type].hull} fill={ink} />
+      <G
+        fill="none"
+        stroke={strokeColor}
+        strokeWidth={1.8}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      >
+        <Path d={DRAWINGS[type].hull} fill={strokeColor} />
         <Path d={DRAWINGS[type].topsides} />
         <Path d="M4 47q3.5 3 7 0t7 0t7 0t7 0t7 0t7 0t7 0t7 0" strokeWidth={1.2} />
       </G>

@@ -12,7 +12,7 @@ import { CalculateFooter } from './calculate-footer';
 import { WavesCard } from './waves-card';
 
 interface PredictScreenProps {
-  /** The ways into planning, which the route supplies. */
+  /** Links to the planning screens, which the route supplies. */
   PlanLinks: ComponentType<{ spot: Spot | null }>;
 }
 

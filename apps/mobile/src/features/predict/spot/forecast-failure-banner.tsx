@@ -1,4 +1,4 @@
-import { findForecast, findWaveGap } from '@seasick/core';
+import { findForecast, findMissingWavesReason } from '@seasick/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,7 +34,7 @@ export function ForecastFailureBanner({ request, failure }: ForecastFailureBanne
       message={isFailedPick ? t('forecast.pickFailed') : t(`forecast.failures.${failure}`)}
     >
       <ButtonRow>
-        {forecast && !findWaveGap(forecast) && (
+        {forecast && !findMissingWavesReason(forecast) && (
           <Button
             isCompact
             label={t('forecast.useSaved', {

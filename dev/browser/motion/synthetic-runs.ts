@@ -39,7 +39,7 @@ function defineRun(name: string, motion: Motion): ReplayRun {
   return { label: `Made-up run: ${name}`, getSamples: () => createSamples(motion) };
 }
 
-export const MADE_UP_RUNS = {
+export const SYNTHETIC_RUNS = {
   table: defineRun('table', {}),
   chop: defineRun('chop', {
     heaveG: [
