@@ -4,6 +4,7 @@ import { buildForecast, NO_WAVES } from '../support/outlooks';
 const SPOT = { lat: 50.5, lon: -1.5, placeName: null, country: null };
 const FIRST = { spot: SPOT, timeMs: 0, isPick: true };
 const SECOND = { spot: SPOT, timeMs: 3_600_000, isPick: false };
+const TYPE_HEIGHT = { type: 'edited', waves: { waveHeightM: { value: 2.5 } } };
 
 const sendRequest = (request) => ({ type: 'requested', request });
 const receiveForecast = (request, overrides) => ({
@@ -37,6 +38,22 @@ test('old values do not stand under a new time', () => {
   const form = applyActions(sendRequest(FIRST), receiveForecast(FIRST), sendRequest(SECOND));
   expect(getValues(form)).toEqual([null, null, null]);
   expect(form.forecast).toBeNull();
+});
+
+test('a value typed while the forecast is loading is kept', () => {
+  const form = applyActions(sendRequest(FIRST), TYPE_HEIGHT, receiveForecast(FIRST));
+  expect(getValues(form)).toEqual([2.5, 8, 0]);
+  expect(form.fetchedFields).toEqual(['wavePeriodS', 'waveFromDeg']);
+});
+
+test('choosing the saved forecast after a failure replaces a typed value', () => {
+  const form = applyActions(
+    sendRequest(FIRST),
+    { type: 'failed', request: FIRST, failure: 'offline' },
+    TYPE_HEIGHT,
+    receiveForecast(FIRST),
+  );
+  expect(getValues(form)).toEqual([1, 8, 0]);
 });
 
 test('a fetched direction of 360 becomes 0', () => {

@@ -88,16 +88,23 @@ function applyForecast(form: SeaForm, forecast: Forecast): SeaForm {
   const missingWavesReason = findMissingWavesReason(forecast);
   if (missingWavesReason) return { ...form, forecast, status: missingWavesReason };
 
+  // A request clears the waves, so any value present while it is loading was entered by the user.
+  const isEdited = (key: WaveKey): boolean =>
+    form.status === 'loading' && form.waves[key].value !== null;
+  const selectInput = (key: WaveKey, value: number | null): FieldInput =>
+    isEdited(key) ? form.waves[key] : { value };
+
   const { waveHeightM, wavePeriodS, waveFromDeg } = forecast;
+  const roundedFromDeg = waveFromDeg === null ? null : wrapDegrees(Math.round(waveFromDeg));
   return {
     ...form,
     forecast,
     status: 'ready',
-    fetchedFields: WAVE_KEYS.filter((key) => forecast[key] !== null),
+    fetchedFields: WAVE_KEYS.filter((key) => forecast[key] !== null && !isEdited(key)),
     waves: {
-      waveHeightM: { value: waveHeightM },
-      wavePeriodS: { value: wavePeriodS },
-      waveFromDeg: { value: waveFromDeg === null ? null : wrapDegrees(Math.round(waveFromDeg)) },
+      waveHeightM: selectInput('waveHeightM', waveHeightM),
+      wavePeriodS: selectInput('wavePeriodS', wavePeriodS),
+      waveFromDeg: selectInput('waveFromDeg', roundedFromDeg),
     },
   };
 }
