@@ -17,9 +17,9 @@ export const test = base.extend({
 
   async baseURL({ startTime, provider }, provide) {
     let forecastServer;
-    const now = startTime && (() => Date.parse(startTime));
+    const getNowMs = startTime && (() => Date.parse(startTime));
     const webServer = await startWebServer(path.join(BUILD_DIRECTORY, 'web'), async () => {
-      forecastServer ??= startForecastServer({ ...provider, now });
+      forecastServer ??= startForecastServer({ ...provider, getNowMs });
       return (await forecastServer).url;
     });
     await provide(webServer.url);

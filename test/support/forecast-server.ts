@@ -7,21 +7,20 @@ import { createPostgresDatabase } from './test-postgres';
 interface ForecastServerOptions {
   /** Called for every hour on a spot's first request, which is then cached. Throw to get a 503. */
   getWeather?: WeatherFunction;
-  /** Returns the server's time in Unix milliseconds. */
-  now?: () => number;
+  getNowMs?: () => number;
 }
 
 /** Starts the real server on an ephemeral port, with a new database and a stand-in provider. */
-export async function startForecastServer({ getWeather, now }: ForecastServerOptions = {}) {
+export async function startForecastServer({ getWeather, getNowMs }: ForecastServerOptions = {}) {
   const database = await createPostgresDatabase();
   const app = await buildServer({
-    provider: createSampleProvider(getWeather, now),
+    provider: createSampleProvider(getWeather, getNowMs),
     databaseUrl: database.url,
     migrationsDirectory: MIGRATIONS_DIRECTORY,
     rateLimitPerMinute: Number.MAX_SAFE_INTEGER,
     trustedProxies: [],
     logger: { level: 'silent' },
-    getNowMs: now,
+    getNowMs,
   });
   await allowBrowserPreview(app);
   return {
