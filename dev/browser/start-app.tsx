@@ -15,6 +15,7 @@ import { createForecastSwitch } from './forecast-switch';
 import { locationSource } from './location';
 import { openMapDatabase, preloadMapDatabase } from './map-database';
 import { motionMeter } from './motion/motion-meter';
+import { ignoreStrayClicks } from './stray-clicks';
 import { setSystemAppearance } from './system-appearance';
 
 const forecastSwitch = createForecastSwitch(fetch);
@@ -43,6 +44,7 @@ const services: Services = {
 // Hides inactive tabs, as phones do by default.
 enableScreens();
 registerFonts();
+ignoreStrayClicks();
 registerRootComponent(() => (
   <>
     <App services={services} onReady={preloadMapDatabase} />

@@ -1,6 +1,7 @@
 // Runs before the tests, so that a missing prerequisite is one line and not many failures.
 import { findPostgresUrl, POSTGRES_HELP } from '../server/postgres';
 import { findChromium } from './chromium';
+import { exitIfNodeIsTooOld } from './node-version';
 
 function reportMissing(message: string): void {
   console.error(message);
@@ -13,4 +14,5 @@ async function checkPrerequisites(): Promise<void> {
   if (!(await findPostgresUrl())) reportMissing(POSTGRES_HELP);
 }
 
+exitIfNodeIsTooOld();
 void checkPrerequisites();

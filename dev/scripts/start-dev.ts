@@ -4,6 +4,9 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 
 import { OFFLINE_EXPO_ENV, ROOT_DIRECTORY } from './expo-cli';
+import { exitIfNodeIsTooOld } from './node-version';
+
+exitIfNodeIsTooOld();
 
 const { APP_PORT = '8081', API_PORT = '8787' } = process.env;
 

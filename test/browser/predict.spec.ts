@@ -141,3 +141,12 @@ test('Result links to the explanation of the model', async ({ page }) => {
   await pressButton(page, 'How this is calculated');
   await expect(page.getByRole('heading', { name: 'What the score misses' })).toBeVisible();
 });
+
+test('a double click on Calculate does not press Save to logbook', async ({ page }) => {
+  await calculateComfort(page, GENTLE_SWELL);
+  await getButton(page, 'Save to logbook').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await pressButton(page, 'Back');
+  await expect(getButton(page, 'Calculate')).toBeVisible();
+});

@@ -20,6 +20,8 @@ const STACK_ROUTES = [
   ['/passages', 'Channel crossing'],
   ['/passage?id=passage-1', 'Every departure'],
   ['/departure?id=passage-1&time=2027-07-02T06:00:00.000Z', 'Arrival'],
+  // This departure is already under way.
+  ['/departure?id=passage-1&time=2027-07-01T04:00:00.000Z', 'Arrival'],
   ['/passage-route?id=passage-1', /Tap a pin to move or remove it/],
   ['/logbook/trip-1', 'Highest waves'],
   ['/entry?entryId=entry-3', 'Fetch weather'],

@@ -45,5 +45,9 @@ export function listTextFaults() {
     const fault = isChecked && findFault(node);
     if (fault) faults.push(`"${node.data}" ${fault}`);
   }
+  for (const input of document.querySelectorAll('input[inputmode="decimal"]')) {
+    if (input.scrollWidth > input.clientWidth + TOLERANCE_PX)
+      faults.push(`"${input.value}" is clipped in its input`);
+  }
   return faults;
 }

@@ -1,6 +1,8 @@
+import { floorToHour, HOUR_MS } from '@seasick/core';
 import {
   canRateItinerary,
   createPassageItinerary,
+  getDurationH,
   listExposures,
   rateDepartures,
   rateSegment,
@@ -34,16 +36,21 @@ export function DepartureScreen(): ReactNode {
 function LoadedDepartureScreen({ passage, outlooks }: LoadedPassage): ReactNode {
   const { time = '' } = useRouteParams<{ time?: string }>();
   const [boat] = useBoat();
-  const { weekHoursMs } = useWeekHours();
+  const { currentHourMs } = useWeekHours();
   const stages = useMemo(
     () => createPassageItinerary(sampleRoute(passage.waypoints), boat.speedKn, passage.stayH),
     [passage, boat.speedKn],
   );
-  // A departure that has passed is no longer among the week's hours.
-  const [departure] = useMemo(() => {
-    const timesMs = weekHoursMs.filter((timeMs) => timeMs === Date.parse(time));
-    return canRateItinerary(stages) ? rateDepartures(stages, outlooks, boat, timesMs) : [];
-  }, [stages, outlooks, boat, weekHoursMs, time]);
+  const departureMs = floorToHour(Date.parse(time));
+  // It stays open while the boat is under way. An invalid time is NaN, which fails the comparison.
+  const isCurrent = departureMs + getDurationH(stages) * HOUR_MS >= currentHourMs;
+  const [departure] = useMemo(
+    () =>
+      isCurrent && canRateItinerary(stages)
+        ? rateDepartures(stages, outlooks, boat, [departureMs])
+        : [],
+    [isCurrent, stages, outlooks, boat, departureMs],
+  );
 
   return (
     <Screen title={passage.name} onBack={() => goBack('/passages')}>
