@@ -17,6 +17,8 @@ interface ListRowProps {
   /** When given, the row is a radio button with a tick in place of the chevron. */
   isSelected?: boolean;
   onPress: () => void;
+  /** Shown below the title. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -26,6 +28,7 @@ export function ListRow({
   trailing,
   isSelected,
   onPress,
+  children,
 }: ListRowProps): ReactNode {
   const { direction } = useTheme();
   const isChoice = isSelected !== undefined;
@@ -45,6 +48,7 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
+          {children}
         </Column>
         {trailing}
         {isSelected && <Icon glyph={Check} color="action" />}

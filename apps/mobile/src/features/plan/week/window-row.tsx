@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '../../../i18n/formatter';
+import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { RatingBadge } from './rating-badge';
@@ -23,9 +24,17 @@ export function WindowRow({ window, durationH, isProminent, onSelect }: WindowRo
   return (
     <ListRow
       title={isProminent ? <Text variant="heading">{timeRange}</Text> : timeRange}
-      subtitle={`${formatOffset(timeMs)} · ${t(`comfort.verdicts.${worst.comfort.verdict}`)}`}
-      trailing={<RatingBadge rating={window} />}
       onPress={() => onSelect(window)}
-    />
+    >
+      <Row gap="s">
+        <RatingBadge rating={window} />
+        <Column fills>
+          <Text
+            variant="caption"
+            color="secondary"
+          >{`${t(`comfort.verdicts.${worst.comfort.verdict}`)} · ${formatOffset(timeMs)}`}</Text>
+        </Column>
+      </Row>
+    </ListRow>
   );
 }
