@@ -3,6 +3,12 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS, useTheme } from './theme';
 
+/** As in the systems' own text styles, text that is already large grows less. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = {
+  title: 1.5,
+  heading: 1.75,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorName;
@@ -21,7 +27,7 @@ export function Text({
   const { colors, direction, fontFamily } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         variantStyles[variant],
         { color: colors[color], fontFamily, writingDirection: direction },
