@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../i18n/formatter';
 import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
-import { SPACE, TOUCH_SIZE } from '../../../ui/theme';
+import { SPACE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { ComfortBars } from './comfort-bars';
 
@@ -83,6 +83,6 @@ export const DAY_COLUMNS = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE.comfortable },
+  row: { paddingVertical: 1 },
   hazards: { paddingBottom: SPACE.xs },
 });

@@ -7,6 +7,7 @@ import { useFormatter } from '../../../i18n/formatter';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
+import { SPACE } from '../../../ui/theme';
 import { RatingBadge } from './rating-badge';
 
 interface WindowRowProps {
@@ -26,7 +27,7 @@ export function WindowRow({ window, durationH, isProminent, onSelect }: WindowRo
       title={isProminent ? <Text variant="heading">{timeRange}</Text> : timeRange}
       onPress={() => onSelect(window)}
     >
-      <Row gap="s">
+      <Row gap="s" style={{ marginTop: SPACE.xs }}>
         <RatingBadge rating={window} />
         <Column fills>
           <Text
