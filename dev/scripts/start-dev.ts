@@ -20,8 +20,8 @@ const { result } = concurrently(
       env: {
         ...OFFLINE_EXPO_ENV,
         EXPO_PUBLIC_API_URL: `http://localhost:${API_PORT}`,
-        // One bundle, as on a phone, so that nothing needs the network later.
-        EXPO_NO_METRO_LAZY: '1',
+        // The root's tsconfig files cover this workspace.
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
       },
     },
   ],
