@@ -21,12 +21,15 @@ let hasTabLock = false;
 async function connectToDatabase(): Promise<SqlConnection> {
   if (!hasTabLock) await acquireTabLock();
   hasTabLock = true;
-  return openExpoDatabase().catch((error: unknown) => {
+  const connection = await openExpoDatabase().catch((error: unknown) => {
     if (!String(error).includes('createSyncAccessHandle')) throw error;
     // The worker of a closed page holds the files a moment longer, and expo-sqlite cannot retry.
     window.location.reload();
     return new Promise<never>(() => undefined);
   });
+  // In a private window each page read is a call to another process, so large pages are faster.
+  await connection.execute('PRAGMA page_size = 32768', []);
+  return connection;
 }
 
 let firstConnection: Promise<SqlConnection> | undefined;
