@@ -35,13 +35,18 @@ export function getQueryKey(key: DataKey | []): QueryKey {
   return ['database', ...key];
 }
 
+export interface DatabaseQueryOptions {
+  enabled: boolean;
+}
+
 /** `read` returns null, not undefined, for a record that does not exist. */
 export function useDatabaseQuery<Data>(
   key: DataKey,
   read: (database: Database) => Promise<Data>,
+  options?: DatabaseQueryOptions,
 ): UseQueryResult<Data> {
   const database = useDatabase();
-  return useQuery({ queryKey: getQueryKey(key), queryFn: () => read(database) });
+  return useQuery({ queryKey: getQueryKey(key), queryFn: () => read(database), ...options });
 }
 
 export interface DatabaseMutation<Input, Output> {

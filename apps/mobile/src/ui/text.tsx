@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { type ColorName, MAX_FONT_SCALE, TEXT_VARIANTS, useTheme } from './theme';
+import { type ColorName, FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS, useTheme } from './theme';
 
 /** As in the systems' own text styles, text that is already large grows less. */
 const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_VARIANTS, number>> = {
@@ -24,13 +24,14 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors, direction, fontFamily } = useTheme();
+  const { colors, direction } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         variantStyles[variant],
-        { color: colors[color], fontFamily, writingDirection: direction },
+        styles[direction],
+        { color: colors[color] },
         isBold && styles.bold,
         isCentered && styles.centered,
         style,
@@ -56,6 +57,8 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 2 | 3 }):
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 
 const styles = StyleSheet.create({
+  ltr: { fontFamily: FONT_FAMILIES.ltr, writingDirection: 'ltr' },
+  rtl: { fontFamily: FONT_FAMILIES.rtl, writingDirection: 'rtl' },
   bold: { fontWeight: '600' },
   centered: { textAlign: 'center' },
 });

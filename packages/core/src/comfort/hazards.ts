@@ -33,6 +33,7 @@ export function findWeatherHazards(weather: Pick<Sea, 'windSpeedMs' | 'wmoCode'>
 
 /** Keeps each kind once, at its highest level, with dangers first. */
 export function mergeHazards(hazards: Hazard[]): Hazard[] {
+  if (hazards.length <= 1) return hazards;
   const dangers = hazards.filter(({ level }) => level === 'danger');
   const merged = new Map<HazardKind, Hazard>();
   for (const hazard of [...dangers, ...hazards]) {

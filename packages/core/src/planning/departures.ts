@@ -47,6 +47,10 @@ export function rateDepartures(
   });
 }
 
+export function rateFirstHour({ timeMs, hours }: Rating): Rating {
+  return rateHours(timeMs, hours.slice(0, 1));
+}
+
 /** One rating for each hour under way. */
 export function splitByHour({ hours }: Rating): Rating[] {
   const timesMs = new Set(hours.map(({ timeMs }) => timeMs));

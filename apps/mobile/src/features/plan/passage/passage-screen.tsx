@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '../../../services/navigation';
 import { useBoat } from '../../../services/preferences';
 import { Button, IconButton } from '../../../ui/button';
+import { Deferred } from '../../../ui/deferred';
 import { Screen } from '../../../ui/screen';
 import { DeletePassageButton } from './delete-passage-button';
 import { DownloadStatus } from './download-status';
@@ -67,7 +68,9 @@ function LoadedPassageScreen({ passage, outlooks }: LoadedPassage): ReactNode {
       {hasOutlooks && canRateItinerary(stages) && (
         <PassageDepartures passage={passage} stages={stages} outlooks={outlooks} />
       )}
-      <RouteMap waypoints={passage.waypoints} />
+      <Deferred>
+        <RouteMap waypoints={passage.waypoints} />
+      </Deferred>
       <LegsCard passage={passage}>
         <Button
           icon={Pencil}

@@ -4,6 +4,7 @@ import {
   createSpotItinerary,
   isExpired,
   rateDepartures,
+  rateFirstHour,
   type Rating,
 } from '@seasick/core/planning';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -32,14 +33,14 @@ export function SpotWeek({ spot, outlook }: { spot: Spot; outlook: Outlook }): R
   const openResult = useOpenResult();
 
   const { hours, trips } = useMemo(() => {
-    const rateTrips = (durationH: number): Rating[] =>
-      rateDepartures(
-        createSpotItinerary(spot, boat.headingDeg, durationH),
-        { [getPositionKey(spot)]: outlook },
-        boat,
-        weekHoursMs,
-      );
-    return { hours: rateTrips(0), trips: rateTrips(tripDurationH) };
+    const stages = createSpotItinerary(spot, boat.headingDeg, tripDurationH);
+    const departures = rateDepartures(
+      stages,
+      { [getPositionKey(spot)]: outlook },
+      boat,
+      weekHoursMs,
+    );
+    return { hours: departures.map(rateFirstHour), trips: departures };
   }, [spot, outlook, boat, weekHoursMs, tripDurationH]);
 
   function openHour({ timeMs }: Rating): void {

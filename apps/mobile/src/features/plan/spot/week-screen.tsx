@@ -30,7 +30,7 @@ function SpotWeekScreen({ spot }: { spot: Spot }): ReactNode {
   const { formatAge } = useFormatter();
   const nowMs = useNowMs();
   const liveQuery = useLiveOutlook(spot);
-  const savedQuery = useSavedOutlook(spot);
+  const savedQuery = useSavedOutlook(spot, { enabled: !liveQuery.data });
   const outlook = liveQuery.data?.outlook ?? savedQuery.data;
   const failureMessage =
     liveQuery.isError && t(`forecast.failures.${getForecastFailure(liveQuery.error)}`);

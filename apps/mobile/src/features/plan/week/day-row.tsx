@@ -1,12 +1,10 @@
 import { mergeHazards } from '@seasick/core';
 import type { LocalDay, Rating } from '@seasick/core/planning';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../../i18n/formatter';
-import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { SPACE } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
@@ -58,12 +56,15 @@ export function DayRow({ day, ratings, isExpanded, onPress }: DayRowProps): Reac
         <View style={DAY_COLUMNS.bars}>
           <ComfortBars ratings={ratings} span={day} />
         </View>
-        <View style={DAY_COLUMNS.score}>
-          {hazards.length > 0 && <Icon glyph={TriangleAlert} color="error" size={16} />}
-          <Text isBold maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}>
-            {range ? range.lowest : '–'}
-          </Text>
-        </View>
+        <Text
+          color={hazards.length > 0 ? 'error' : 'text'}
+          isBold
+          isCentered
+          maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+          style={DAY_COLUMNS.score}
+        >
+          {range ? range.lowest : '–'}
+        </Text>
       </Touchable>
       {isExpanded && hazards.length > 0 && (
         <Text variant="caption" color="error" isBold style={styles.hazards}>
@@ -79,7 +80,7 @@ export const DAY_COLUMNS = StyleSheet.create({
   // Portuguese and Arabic do not abbreviate weekdays.
   day: { width: 66 },
   bars: { flex: 1, flexDirection: 'row' },
-  score: { width: 46, alignItems: 'flex-end' },
+  score: { width: 50 },
 });
 
 const styles = StyleSheet.create({

@@ -26,9 +26,6 @@ export function WeekChart({ title, ratings, nowMs, getAction }: WeekChartProps):
 
   return (
     <Card title={title}>
-      <Text variant="caption" color="secondary">
-        {t('plan.week.chartHint')}
-      </Text>
       <View>
         <View aria-hidden style={DAY_COLUMNS.row}>
           <View style={DAY_COLUMNS.day} />
@@ -43,11 +40,15 @@ export function WeekChart({ title, ratings, nowMs, getAction }: WeekChartProps):
               {formatHourOfDay(hour)}
             </Text>
           ))}
-          <View style={DAY_COLUMNS.score}>
-            <Text variant="small" color="secondary" allowFontScaling={false}>
-              {t('plan.week.lowest')}
-            </Text>
-          </View>
+          <Text
+            isCentered
+            style={DAY_COLUMNS.score}
+            variant="small"
+            color="secondary"
+            allowFontScaling={false}
+          >
+            {t('plan.week.lowest')}
+          </Text>
         </View>
         {listWeekDays(nowMs).map((day) => {
           const dayRatings = ratings.filter(
@@ -68,6 +69,9 @@ export function WeekChart({ title, ratings, nowMs, getAction }: WeekChartProps):
         })}
       </View>
       <Deferred>
+        <Text variant="caption" color="secondary">
+          {t('plan.week.chartHint')}
+        </Text>
         <BarsLegend />
       </Deferred>
     </Card>
