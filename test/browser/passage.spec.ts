@@ -154,3 +154,13 @@ test('deleting a new passage returns to the empty list', async ({ page }) => {
   await pressButton(page, 'Delete');
   await expect(getText(page, 'No passages yet')).toBeVisible();
 });
+
+test('a link to a departure beyond the forecast explains that nothing is there', async ({
+  page,
+}) => {
+  await createCrossing(page);
+  await getBestWindow(page).waitFor();
+  const passageId = new URL(page.url()).searchParams.get('id');
+  await page.goto(`/departure?id=${passageId}&time=2099-01-01T00:00:00.000Z`);
+  await expect(getText(page, 'Nothing here')).toBeVisible();
+});

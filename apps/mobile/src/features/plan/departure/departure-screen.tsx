@@ -1,4 +1,4 @@
-import { floorToHour, HOUR_MS } from '@seasick/core';
+import { floorToHour, HORIZON_FUTURE_MS, HOUR_MS } from '@seasick/core';
 import {
   canRateItinerary,
   createPassageItinerary,
@@ -42,8 +42,9 @@ function LoadedDepartureScreen({ passage, outlooks }: LoadedPassage): ReactNode 
     [passage, boat.speedKn],
   );
   const departureMs = floorToHour(Date.parse(time));
-  // It stays open while the boat is under way. An invalid time is NaN, which fails the comparison.
-  const isCurrent = departureMs + getDurationH(stages) * HOUR_MS >= currentHourMs;
+  const arrivalMs = departureMs + getDurationH(stages) * HOUR_MS;
+  // It stays open while the boat is under way. An invalid time is NaN, which fails both comparisons.
+  const isCurrent = arrivalMs >= currentHourMs && departureMs <= currentHourMs + HORIZON_FUTURE_MS;
   const [departure] = useMemo(
     () =>
       isCurrent && canRateItinerary(stages)
