@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { BUILD_INFO } from './src/device/build-info';
+import { readCatalog } from './src/device/catalogs';
 import { openDatabase } from './src/device/database';
 import { startErrorReporting } from './src/device/error-reporting';
 import { DateTimeInput } from './src/device/date-time-input';
@@ -22,6 +23,7 @@ const forecastApi = createForecastApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL
 const services: Services = {
   openDatabase,
   openMapDatabase,
+  readCatalog,
   fileService,
   weatherSource: forecastApi,
   outlookSource: forecastApi,

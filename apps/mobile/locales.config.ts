@@ -4,12 +4,16 @@ import path from 'node:path';
 import { type Language, LANGUAGES } from '@seasick/core';
 import type { ExpoConfig } from 'expo/config';
 
-import type englishTexts from './src/i18n/catalogs/en/native.json';
+import type { Catalog } from './src/i18n/catalog';
+
+export function readCatalogFile(language: Language): Catalog {
+  const fileName = language === 'en' ? 'en.json' : `${language}.jsonc`;
+  return JSON.parse(readFileSync(path.join(__dirname, 'src/i18n/catalogs', fileName), 'utf8'));
+}
 
 /** The texts that the operating system shows: the home-screen name and the permission prompts. */
-export function readNativeTexts(language: Language): typeof englishTexts {
-  const filePath = path.join(__dirname, 'src/i18n/catalogs', language, 'native.json');
-  return JSON.parse(readFileSync(filePath, 'utf8'));
+export function readNativeTexts(language: Language): Catalog['native'] {
+  return readCatalogFile(language).native;
 }
 
 export function buildLocales(): ExpoConfig['locales'] {

@@ -17,6 +17,9 @@ const NON_INLINED_REQUIRES = [
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const config = getDefaultConfig(__dirname);
 
+// Translations ship as assets. Metro would compile a file named `.json` into the bundle.
+config.resolver.assetExts.push('jsonc');
+
 // Metro's cache key omits the variables that it inlines, so a changed value would be ignored.
 config.cacheVersion = JSON.stringify([apiUrl, process.env.EXPO_PUBLIC_SENTRY_DSN]);
 

@@ -7,6 +7,8 @@ import {
 import { Asset } from 'expo-asset';
 import { deserializeDatabaseAsync } from 'expo-sqlite';
 
+import { fetchAsset } from './assets';
+
 function decodeHex(hex: string): Uint8Array {
   return new Uint8Array(hex.length / 2).map((_, index) =>
     parseInt(hex.slice(2 * index, 2 * index + 2), 16),
@@ -30,27 +32,8 @@ function transferTilesAsHex(database: MapDatabase): MapDatabase {
   };
 }
 
-const PRELOAD_TIMEOUT_MS = 300;
-
 export const openMapDatabase = shareConnection(async () => {
-  const { uri } = Asset.fromModule(mapAssetId);
-  const response = await fetch(uri, { priority: 'low' });
-  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
+  const response = await fetchAsset(Asset.fromModule(mapAssetId));
   const fileBytes = new Uint8Array(await response.arrayBuffer());
   return transferTilesAsHex(await deserializeDatabaseAsync(fileBytes));
 });
-
-/**
- * Downloads the map in the background, so that it works offline as it does on a phone. Call it only
- * after the app's own database has opened: two concurrent first opens fail in the browser.
- */
-export function preloadMapDatabase(): void {
-  requestIdleCallback(
-    () => {
-      openMapDatabase().catch((error: unknown) =>
-        console.warn('Map database preload failed', error),
-      );
-    },
-    { timeout: PRELOAD_TIMEOUT_MS },
-  );
-}

@@ -6,6 +6,7 @@ import { App } from '@seasick/mobile/src/shell/app';
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 
+import { readCatalog } from './catalogs';
 import { openDatabase } from './database';
 import { DateTimeInput } from './date-time-input';
 import { fileService } from './files';
@@ -13,8 +14,9 @@ import { DevControl } from './dev-control/dev-control';
 import { registerFonts } from './fonts';
 import { createForecastSwitch } from './forecast-switch';
 import { locationSource } from './location';
-import { openMapDatabase, preloadMapDatabase } from './map-database';
+import { openMapDatabase } from './map-database';
 import { motionMeter } from './motion/motion-meter';
+import { preloadAssets } from './preload-assets';
 import { ignoreStrayClicks } from './stray-clicks';
 import { setSystemAppearance } from './system-appearance';
 
@@ -27,6 +29,7 @@ const forecastApi = createForecastApi({
 const services: Services = {
   openDatabase,
   openMapDatabase,
+  readCatalog,
   fileService,
   weatherSource: forecastApi,
   outlookSource: forecastApi,
@@ -47,7 +50,7 @@ registerFonts();
 ignoreStrayClicks();
 registerRootComponent(() => (
   <>
-    <App services={services} onReady={preloadMapDatabase} />
+    <App services={services} onReady={preloadAssets} />
     <DevControl sensor={motionMeter.sensor} forecastSwitch={forecastSwitch} />
   </>
 ));

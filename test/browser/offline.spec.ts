@@ -73,4 +73,11 @@ test('every feature but the forecast works offline', async ({ page, context }) =
     await pressButton(page, /^Children and pregnancy/);
     await expect(page.getByRole('tabpanel')).toContainText('Never give a child an adult dose');
   });
+
+  await test.step('changing the language', async () => {
+    await selectTab(page, 'Settings');
+    await pressButton(page, /^Language/);
+    await page.getByRole('radio', { name: 'Deutsch' }).click();
+    await expect(page.getByRole('heading', { name: 'Sprache' })).toBeVisible();
+  });
 });

@@ -1,13 +1,13 @@
 import { createFormatter } from '../../apps/mobile/src/i18n/formatter';
 import { getDirection, resolveLanguage, resolveLocale } from '../../apps/mobile/src/i18n/languages';
-import { createTranslator } from '../../apps/mobile/src/i18n/translator';
+import { loadTranslator } from '../support/translator';
 
 function buildFormatter(
   language,
   { units = 'metric', languageTags = [], uses24HourClock = true } = {},
 ) {
   return createFormatter({
-    t: createTranslator(language).t,
+    t: loadTranslator(language).t,
     locale: resolveLocale(language, languageTags),
     direction: getDirection(language),
     preferences: { units, windUnit: 'kn' },
@@ -103,7 +103,7 @@ test('a range ends at the same minute as its duration', () => {
 
 test("Arabic times have Western digits on an engine that drops the locale's numbering system", () => {
   const { formatTime } = createFormatter({
-    t: createTranslator('ar').t,
+    t: loadTranslator('ar').t,
     locale: 'ar-EG',
     direction: 'rtl',
     preferences: { units: 'metric', windUnit: 'kn' },

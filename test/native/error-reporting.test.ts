@@ -13,10 +13,10 @@ import { startErrorReporting } from '../../apps/mobile/src/device/error-reportin
 import { createForecastApi } from '../../apps/mobile/src/device/forecast-api';
 import { exportTrip } from '../../apps/mobile/src/features/export/export-trip';
 import { createFormatter } from '../../apps/mobile/src/i18n/formatter';
-import { createTranslator } from '../../apps/mobile/src/i18n/translator';
 import { buildLogEntry, buildTrip } from '../support/logbook-records';
 import { parseEnvelopeItems, startSentrySink } from '../support/sentry-sink';
 import { openTestDatabase } from '../support/sqlite';
+import { loadTranslator } from '../support/translator';
 
 // The native module is present, as on a phone, so that only our options keep it from starting.
 jest.mock('react-native', () => {
@@ -91,7 +91,7 @@ function causeHttpClientError() {
 async function causeExportError() {
   const database = await openTestDatabase();
   await saveLogEntry(database, ENTRY, TRIP);
-  const { t } = createTranslator('en');
+  const { t } = loadTranslator('en');
   const preferences = { units: 'metric', windUnit: 'kn' };
   const formatter = createFormatter({ t, locale: 'en-GB', direction: 'ltr', preferences });
   const file = await exportTrip(database, TRIP, { t, formatter, nowMs: Date.now() });

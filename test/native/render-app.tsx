@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { render, screen } from '@testing-library/react-native';
 
+import { readCatalogFile } from '../../apps/mobile/locales.config';
 import { ForecastError } from '../../apps/mobile/src/services/forecasts';
 import { App } from '../../apps/mobile/src/shell/app';
 import { motionMeter } from '../../dev/browser/motion/motion-meter';
@@ -10,9 +11,10 @@ import { openSqlite } from '../support/sqlite';
 const rejectAsOffline = () => Promise.reject(new ForecastError('offline'));
 
 /** Renders the whole app on a fresh SQLite database, offline, and waits for its first screen. */
-export async function renderApp(serviceOverrides = {}) {
+export async function renderApp(serviceOverrides = {}, onReady = jest.fn()) {
   const services = {
     openDatabase: () => openSqlite(),
+    readCatalog: async (language) => readCatalogFile(language),
     weatherSource: { getForecast: rejectAsOffline },
     outlookSource: { getOutlook: rejectAsOffline },
     motionMeter,
@@ -27,7 +29,7 @@ export async function renderApp(serviceOverrides = {}) {
     reportError: jest.fn(),
     ...serviceOverrides,
   };
-  render(<App services={services} onReady={jest.fn()} />);
+  render(<App services={services} onReady={onReady} />);
   await screen.findAllByRole('heading');
   return services;
 }

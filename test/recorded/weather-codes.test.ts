@@ -1,6 +1,6 @@
 import { getWeatherKind } from '@seasick/core/logbook';
 
-import labels from '../../apps/mobile/src/i18n/catalogs/en/weatherCodes.json';
+import { weatherCodes as labels } from '../../apps/mobile/src/i18n/catalogs/en.json';
 import { readCsvRecording } from './recordings';
 
 // Codes 0 to 3 are labeled by cloud amount, not as in the WMO table.

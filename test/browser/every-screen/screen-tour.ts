@@ -1,7 +1,4 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { ROOT_DIRECTORY } from '../../../dev/scripts/expo-cli';
+import { readCatalogFile } from '../../../apps/mobile/locales.config';
 import { getDialogButton, pickBackupFile } from '../../support/restore-backup';
 import { buildBackupFile } from '../../support/user-data';
 import { fillFields, getButton, getField, getText, pressButton, selectTab } from '../actions';
@@ -9,14 +6,8 @@ import { selectSimulation } from '../measure-actions';
 import { getBestWindow } from '../planning-actions';
 import { buildSampleData } from './sample-data';
 
-const CATALOG_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile/src/i18n/catalogs');
-
 function readTranslation(language, key) {
-  const [section, ...names] = key.split('.');
-  const catalog = JSON.parse(
-    readFileSync(path.join(CATALOG_DIRECTORY, language, `${section}.json`), 'utf8'),
-  );
-  return names.reduce((node, name) => node[name], catalog);
+  return key.split('.').reduce((node, name) => node[name], readCatalogFile(language));
 }
 
 function pressRow(page, title) {

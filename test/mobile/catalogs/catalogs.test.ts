@@ -1,7 +1,7 @@
 import { LANGUAGES } from '@seasick/core';
 
+import { readCatalogFile } from '../../../apps/mobile/locales.config';
 import { LANGUAGE_DETAILS } from '../../../apps/mobile/src/i18n/languages';
-import { listSections, readSection } from './catalog-files';
 import { findArrayLengthErrors, findKeyErrors } from './structure-checks';
 import {
   findArabicIndicDigits,
@@ -11,28 +11,31 @@ import {
   findPlaceholderErrors,
 } from './text-checks';
 
-const SECTIONS = listSections('en');
+const ENGLISH_CATALOG = readCatalogFile('en');
+const SECTIONS = Object.keys(ENGLISH_CATALOG);
 /** Excel's rule: 1 to 31 characters, none of \ / ? * [ ] :, and no apostrophe at either end. */
 const VALID_SHEET_NAME = /^(?!')[^\\/?*[\]:]{1,31}(?<!')$/;
 
 // Test names start with the language code: `npx jest test/mobile/catalogs -t '^de '` runs one.
 describe.each(LANGUAGES)('%s', (language) => {
-  test('has the same files as English', () => {
-    expect(listSections(language)).toEqual(SECTIONS);
+  const catalog = readCatalogFile(language);
+
+  test('has the same sections as English', () => {
+    expect(Object.keys(catalog)).toEqual(SECTIONS);
   });
 
   test('has valid, distinct names for the exported sheets', () => {
-    const logName = readSection(language, 'common').common.tabs.logbook;
-    const creditsName = readSection(language, 'export').export.credits.sheetName;
+    const logName = catalog.common.tabs.logbook;
+    const creditsName = catalog.export.credits.sheetName;
     expect(logName).toMatch(VALID_SHEET_NAME);
     expect(creditsName).toMatch(VALID_SHEET_NAME);
     expect(logName.toLowerCase()).not.toBe(creditsName.toLowerCase());
   });
 
-  test.each(SECTIONS)('%s.json is complete and consistent with English', (section) => {
+  test.each(SECTIONS)('section %s is complete and consistent with English', (section) => {
     const comparison = {
-      english: readSection('en', section),
-      translation: readSection(language, section),
+      english: { [section]: ENGLISH_CATALOG[section] },
+      translation: { [section]: catalog[section] },
       locale: LANGUAGE_DETAILS[language].defaultLocale,
     };
     expect([

@@ -1,12 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { ENGLISH_CATALOG } from '../../../apps/mobile/src/i18n/catalog';
 import { getStrings, splitPluralKey } from './catalog-entries';
-import { listSections, readSection } from './catalog-files';
 
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../apps/mobile/src');
-/** Read by locales.config.ts, not through translation keys. */
-const BUILD_TIME_SECTION = 'native';
 /** A string or template literal such as 'common.save' or `fields.labels.${key}`. */
 const KEY_LITERAL = /(?<=['"`])\w+\.(?:[\w.]|\$\{[^}]+\})+(?=['"`])/g;
 
@@ -29,10 +27,9 @@ function findUnusedKeys(catalog, source) {
 }
 
 test('the app uses every English key', () => {
-  const sections = listSections('en')
-    .filter((section) => section !== BUILD_TIME_SECTION)
-    .map((section) => readSection('en', section));
-  expect(findUnusedKeys(Object.assign({}, ...sections), readAppSource())).toEqual([]);
+  // `native` is read by locales.config.ts, not through translation keys.
+  const { native, ...runtimeSections } = ENGLISH_CATALOG;
+  expect(findUnusedKeys(runtimeSections, readAppSource())).toEqual([]);
 });
 
 describe('findUnusedKeys', () => {

@@ -1,8 +1,8 @@
 import { exportTrip } from '../../../apps/mobile/src/features/export/export-trip';
 import { createFormatter } from '../../../apps/mobile/src/i18n/formatter';
 import { getDirection, resolveLocale } from '../../../apps/mobile/src/i18n/languages';
-import { createTranslator } from '../../../apps/mobile/src/i18n/translator';
 import { buildLogEntry, buildTrip } from '../../support/logbook-records';
+import { loadTranslator } from '../../support/translator';
 import { readWorkbook } from '../../support/workbook';
 import { openDatabaseWith } from '../backup/database-setup';
 
@@ -17,7 +17,7 @@ export async function exportDatabase(
     onProgress = jest.fn(),
   } = {},
 ) {
-  const { t } = createTranslator(language);
+  const { t } = loadTranslator(language);
   const direction = getDirection(language);
   const formatter = createFormatter({
     t,

@@ -2,7 +2,7 @@ import {
   GINGER_DOSAGE,
   MEDICINE_DOSAGES,
 } from '../../../apps/mobile/src/features/guide/medicines/dosages';
-import guide from '../../../apps/mobile/src/i18n/catalogs/en/guide.json';
+import { guide } from '../../../apps/mobile/src/i18n/catalogs/en.json';
 
 function listAmountNames(text) {
   const matches = JSON.stringify(text).matchAll(/(\w+)\}\}/g);

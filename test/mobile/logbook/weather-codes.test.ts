@@ -1,5 +1,5 @@
 import { searchWeatherCodes } from '../../../apps/mobile/src/features/logbook/entry/search-weather-codes';
-import labels from '../../../apps/mobile/src/i18n/catalogs/en/weatherCodes.json';
+import { weatherCodes as labels } from '../../../apps/mobile/src/i18n/catalogs/en.json';
 
 const searchCodes = (query) => searchWeatherCodes(query, (code) => labels[code]);
 

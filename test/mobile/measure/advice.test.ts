@@ -1,13 +1,13 @@
 import { FEELINGS, getMeasurementAdvice, SEA_STATES } from '@seasick/core';
 
-import { advice } from '../../../apps/mobile/src/i18n/catalogs/en/measure.json';
+import { measure } from '../../../apps/mobile/src/i18n/catalogs/en.json';
 
 const CELLS = SEA_STATES.flatMap((seaState) =>
   FEELINGS.map((feeling) => ({ seaState, feeling, isMostlyVibration: false })),
 );
 
 test('each of the 24 cells has its own text', () => {
-  const texts = CELLS.map(({ seaState, feeling }) => advice[seaState][feeling]);
+  const texts = CELLS.map(({ seaState, feeling }) => measure.advice[seaState][feeling]);
   expect(new Set(texts.filter(Boolean)).size).toBe(24);
 });
 

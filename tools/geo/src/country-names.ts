@@ -1,6 +1,6 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
-/** The CLDR locale of each catalog directory. */
+/** The CLDR locale of each catalogue. */
 const LOCALES = {
   en: 'en-GB',
   nl: 'nl',
@@ -21,12 +21,12 @@ const LOCALES = {
 export function writeCountryNames(countries: Set<string>, catalogDirectory: URL): void {
   for (const [language, locale] of Object.entries(LOCALES)) {
     const displayNames = new Intl.DisplayNames(locale, { type: 'region' });
-    const entries = [...countries].sort().map((country) => [country, displayNames.of(country)]);
-    const directory = new URL(`${language}/`, catalogDirectory);
-    mkdirSync(directory, { recursive: true });
-    writeFileSync(
-      new URL('countries.json', directory),
-      `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`,
-    );
+    const lines = [...countries]
+      .sort()
+      .map((country) => `    "${country}": ${JSON.stringify(displayNames.of(country))}`);
+    const file = new URL(language === 'en' ? 'en.json' : `${language}.jsonc`, catalogDirectory);
+    const section = `"countries": {\n${lines.join(',\n')}\n  }`;
+    // Replaced as text: JSON.stringify would unescape the invisible characters in other sections.
+    writeFileSync(file, readFileSync(file, 'utf8').replace(/"countries": \{[^}]*\}/, section));
   }
 }

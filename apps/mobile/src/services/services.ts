@@ -2,6 +2,7 @@ import type { Language, Settings } from '@seasick/core';
 import { type ComponentType, createContext } from 'react';
 
 import type { SqlConnection } from '../data/sql-connection';
+import type { Catalog, TranslatedLanguage } from '../i18n/catalog';
 import type { DateTimeInputProps } from './date-time-input';
 import type { FileService } from './files';
 import type { OutlookSource, WeatherSource } from './forecasts';
@@ -28,6 +29,7 @@ export interface SystemAppearance {
 export interface Services {
   openDatabase: () => Promise<SqlConnection>;
   openMapDatabase: OpenMapDatabase;
+  readCatalog: (language: TranslatedLanguage) => Promise<Catalog>;
   fileService: FileService;
   weatherSource: WeatherSource;
   outlookSource: OutlookSource;

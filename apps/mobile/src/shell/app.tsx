@@ -1,10 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { resolveLanguage } from '../i18n/languages';
 import { type Services, ServicesContext } from '../services/services';
 import { AppRouter } from './app-router';
 import { createQueryClient } from './query-client';
 import { StartUpContext } from './start-up-gate';
+import { getCatalogQuery } from './use-catalog';
 import { useDeviceLocale } from './use-device-locale';
 import { useOpenDatabase } from './use-open-database';
 
@@ -18,16 +20,17 @@ export function App({ services, onReady }: AppProps): ReactNode {
   const [queryClient] = useState(() => createQueryClient(services.reportError));
   const deviceLocale = useDeviceLocale(services.getDeviceLocale);
   const { database, error, retry } = useOpenDatabase(services, queryClient);
-  const isReady = database !== undefined || error !== undefined;
 
+  // The stored language is usually the device's, so its catalogue loads while the database opens.
+  const deviceLanguage = resolveLanguage('system', deviceLocale.languageTags);
   useEffect(() => {
-    if (isReady) onReady();
-  }, [isReady, onReady]);
+    void queryClient.prefetchQuery(getCatalogQuery(services, deviceLanguage));
+  }, [queryClient, services, deviceLanguage]);
 
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <StartUpContext value={{ deviceLocale, database, error, retry }}>
+        <StartUpContext value={{ deviceLocale, database, error, retry, onReady }}>
           <AppRouter />
         </StartUpContext>
       </QueryClientProvider>

@@ -5,13 +5,14 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { createFormatter, FormatterContext } from '../i18n/formatter';
-import { getDirection, resolveLanguage, resolveLocale } from '../i18n/languages';
+import { getDirection, resolveLocale } from '../i18n/languages';
 import { createTranslator } from '../i18n/translator';
 import { type DeviceLocale, useServices } from '../services/services';
 import { DirectionView } from '../ui/layout';
 import { createTheme, ThemeContext } from '../ui/theme';
+import type { LoadedCatalog } from './use-catalog';
 
-interface PresentationProviderProps {
+interface PresentationProviderProps extends LoadedCatalog {
   settings: Settings;
   deviceLocale: DeviceLocale;
   children?: ReactNode;
@@ -19,6 +20,8 @@ interface PresentationProviderProps {
 
 /** Derives the theme, layout direction, translations and formats from the settings and the device. */
 export function PresentationProvider({
+  language,
+  catalog,
   settings,
   deviceLocale,
   children,
@@ -28,13 +31,12 @@ export function PresentationProvider({
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   const { units, windUnit } = settings;
-  const language = resolveLanguage(settings.language, languageTags);
   const locale = resolveLocale(language, languageTags);
   const direction = getDirection(language);
   const colorScheme = settings.theme === 'system' ? systemColorScheme : settings.theme;
 
   const theme = useMemo(() => createTheme(colorScheme, direction), [colorScheme, direction]);
-  const translator = useMemo(() => createTranslator(language), [language]);
+  const translator = useMemo(() => createTranslator(language, catalog), [language, catalog]);
   const formatter = useMemo(
     () =>
       createFormatter({

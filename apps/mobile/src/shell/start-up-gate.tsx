@@ -1,44 +1,66 @@
-import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import type { Settings } from '@seasick/core';
+import { createContext, type PropsWithChildren, type ReactNode, useEffect } from 'react';
 
 import type { Database } from '../data/database';
+import { resolveLanguage } from '../i18n/languages';
 import { DatabaseContext } from '../services/database-hooks';
 import { getDefaultSettings, useSettings } from '../services/preferences';
 import type { DeviceLocale } from '../services/services';
 import { useRequiredContext } from '../services/use-required-context';
 import { DatabaseErrorScreen } from './database-error-screen';
 import { PresentationProvider } from './presentation-provider';
+import { useCatalog } from './use-catalog';
 
 interface StartUp {
   deviceLocale: DeviceLocale;
   database?: Database;
   error?: unknown;
   retry: () => void;
+  onReady: () => void;
 }
 
 export const StartUpContext = createContext<StartUp | null>(null);
 
-/** Renders no screen until the database has opened. The router above it starts meanwhile. */
+function useStartUp(): StartUp {
+  return useRequiredContext(StartUpContext, 'StartUpContext');
+}
+
+/** Renders no screen until the database and the catalogue have loaded. The router starts meanwhile. */
 export function StartUpGate({ children }: PropsWithChildren): ReactNode {
-  const { deviceLocale, database, error, retry } = useRequiredContext(
-    StartUpContext,
-    'StartUpContext',
-  );
+  const { deviceLocale, database, error, retry } = useStartUp();
   if (error !== undefined) {
     return (
-      <PresentationProvider settings={getDefaultSettings(deviceLocale)} deviceLocale={deviceLocale}>
+      <CatalogGate settings={getDefaultSettings(deviceLocale)}>
         <DatabaseErrorScreen error={error} onRetry={retry} />
-      </PresentationProvider>
+      </CatalogGate>
     );
   }
   if (!database) return null;
   return (
     <DatabaseContext value={database}>
-      <StoredPresentation deviceLocale={deviceLocale}>{children}</StoredPresentation>
+      <StoredSettingsGate>{children}</StoredSettingsGate>
     </DatabaseContext>
   );
 }
 
-function StoredPresentation(props: PropsWithChildren<Pick<StartUp, 'deviceLocale'>>): ReactNode {
+function StoredSettingsGate({ children }: PropsWithChildren): ReactNode {
   const [settings] = useSettings();
-  return <PresentationProvider settings={settings} {...props} />;
+  return <CatalogGate settings={settings}>{children}</CatalogGate>;
+}
+
+function CatalogGate({ settings, children }: PropsWithChildren<{ settings: Settings }>): ReactNode {
+  const { deviceLocale, onReady } = useStartUp();
+  const loadedCatalog = useCatalog(resolveLanguage(settings.language, deviceLocale.languageTags));
+  const isReady = loadedCatalog !== undefined;
+
+  useEffect(() => {
+    if (isReady) onReady();
+  }, [isReady, onReady]);
+
+  if (!isReady) return null;
+  return (
+    <PresentationProvider {...loadedCatalog} settings={settings} deviceLocale={deviceLocale}>
+      {children}
+    </PresentationProvider>
+  );
 }

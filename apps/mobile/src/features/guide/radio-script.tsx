@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import englishGuide from '../../i18n/catalogs/en/guide.json';
+import { ENGLISH_CATALOG } from '../../i18n/catalog';
 import { isolateLtr } from '../../i18n/format-context';
 import { LANGUAGE_DETAILS } from '../../i18n/languages';
 import { useTheme } from '../../ui/theme';
@@ -12,6 +12,7 @@ export function RadioScript(): ReactNode {
   const { t, i18n } = useTranslation();
   const { direction } = useTheme();
   const script = t('guide.relief.help.script', { returnObjects: true });
+  const englishScript = ENGLISH_CATALOG.guide.relief.help.script;
   const isEnglish = i18n.language === LANGUAGE_DETAILS.en.defaultLocale;
   return (
     <>
@@ -20,7 +21,7 @@ export function RadioScript(): ReactNode {
         <Callout
           tone="info"
           title={script.englishTitle}
-          items={englishGuide.relief.help.script.lines.map((line) => isolateLtr(line, direction))}
+          items={englishScript.lines.map((line) => isolateLtr(line, direction))}
         />
       )}
     </>
