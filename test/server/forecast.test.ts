@@ -136,7 +136,7 @@ test('the OpenAPI document describes the parameters and responses', async () => 
   const { parameters, responses } = body.paths['/api/forecast'].get;
   expect(Object.keys(body.paths)).toEqual(['/api/forecast', '/api/outlook', '/health']);
   expect(parameters).toMatchObject(
-    ['lat', 'lon', 'time'].map((name) => ({ name, required: true })),
+    ['lat', 'lon', 'time'].map((name) => ({ name, required: true, schema: { type: 'string' } })),
   );
   expect(responses[200].content['application/json'].schema.required).toContain('waveHeightM');
 });

@@ -44,6 +44,13 @@ test('empty variables take their defaults', () => {
   expect(settings).toMatchObject({ port: 8787, metricsPort: undefined, rateLimitPerMinute: 120 });
 });
 
+test('trusted proxies can be named ranges, addresses and CIDR ranges', () => {
+  const proxies = ['loopback', '192.0.2.1', '10.0.0.0/8', '::1', '2001:db8::/32'];
+  const settings = parseSettings({ ...REQUIRED_SETTINGS, TRUSTED_PROXIES: proxies.join(', ') });
+
+  expect(settings.trustedProxies).toEqual(proxies);
+});
+
 test('the newline of a secret file is removed', () => {
   const settings = parseSettings({ DATABASE_URL, OPEN_METEO_API_KEY: 'test-key\n' });
 
@@ -65,6 +72,7 @@ test.each([
   ['OPEN_METEO_MARINE_URL', 'https://marine-api.open-meteo.com'],
   ['OPEN_METEO_FORECAST_URL', 'https://api.open-meteo.com'],
   ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '10.0.0.0/33'],
   ['LOG_LEVEL', 'verbose'],
 ])('%s=%s is refused by name, without its value', (name, value) => {
   const parseInvalidSettings = () => parseSettings({ ...REQUIRED_SETTINGS, [name]: value });

@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry/react-native',
   'd3-',
   'expo',
-  'fastify-type-provider-zod',
   'geodesy',
   'lucide-react-native',
   'ofetch',

@@ -5,14 +5,23 @@ import type { OpenMeteoOptions } from './provider/open-meteo';
 import { CUSTOMER_ORIGINS, FREE_ORIGINS } from './provider/open-meteo-endpoints';
 
 /** Fastify's names for the ranges that cannot be reached from the internet. */
-const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
-const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];
+const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'] as const;
+const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'] as const;
 const FREE_HOSTNAMES = Object.values(FREE_ORIGINS).map((origin) => new URL(origin).hostname);
 
-const portSchema = z.coerce.number({ error: 'must be a port number' }).int().min(0).max(65_535);
+/** One message for every failure of a schema. Zod's own can quote the value. */
+function withMessage(message: string): { errorMap: z.ZodErrorMap } {
+  return { errorMap: () => ({ message }) };
+}
+
+const portSchema = z.coerce.number(withMessage('must be a port number')).int().min(0).max(65_535);
 
 const originSchema = z
-  .url({ protocol: /^https?$/, error: 'must be an http or https origin' })
+  .string()
+  .refine(
+    (text) => /^https?:\/\//i.test(text) && URL.canParse(text),
+    'must be an http or https origin',
+  )
   .transform((text) => new URL(text))
   .refine((url) => url.href === `${url.origin}/`, 'must be an origin, with no path or query')
   .refine(
@@ -21,13 +30,16 @@ const originSchema = z
   )
   .transform((url) => url.origin);
 
-const proxySchema = z.union([z.enum(PRIVATE_RANGES), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
-  error: `must be "none" or a list of addresses, CIDR ranges, ${PRIVATE_RANGES.join(', ')}`,
-});
+const proxyTextSchema = z.string(
+  withMessage(`must be "none" or a list of addresses, CIDR ranges, ${PRIVATE_RANGES.join(', ')}`),
+);
+const proxySchema = z.union([z.enum(PRIVATE_RANGES), proxyTextSchema.ip(), proxyTextSchema.cidr()]);
 
 const environmentSchema = z.object({
   DATABASE_URL: z
-    .string({ error: 'must be set to an address such as postgresql://user:password@host/database' })
+    .string(
+      withMessage('must be set to an address such as postgresql://user:password@host/database'),
+    )
     .refine(isConnectionString, 'must be a valid postgresql:// URL, with its password URL-encoded'),
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(8787),
@@ -39,7 +51,7 @@ const environmentSchema = z.object({
   OPEN_METEO_MARINE_URL: originSchema.optional(),
   OPEN_METEO_FORECAST_URL: originSchema.optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce
-    .number({ error: 'must be a positive integer' })
+    .number(withMessage('must be a positive integer'))
     .int()
     .positive()
     .default(120),
@@ -47,8 +59,10 @@ const environmentSchema = z.object({
     .string()
     .transform((text) => (text === 'none' ? [] : text.split(/\s*,\s*/)))
     .pipe(z.array(proxySchema))
-    .default(PRIVATE_RANGES),
-  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+    .default(PRIVATE_RANGES.join()),
+  LOG_LEVEL: z
+    .enum(LOG_LEVELS, withMessage(`must be one of ${LOG_LEVELS.join(', ')}`))
+    .default('info'),
 });
 type Environment = z.infer<typeof environmentSchema>;
 

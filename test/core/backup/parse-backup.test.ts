@@ -79,6 +79,17 @@ test.each([
   expect(result).toEqual({ error: { kind: 'damaged', path: `data.logEntries.0.${key}` } });
 });
 
+// JSON.parse reads 1e999 as Infinity.
+test.each(['tripDurationH', 'peakG', 'weightedAccel'])('rejects an infinite %s', (key) => {
+  const text = BACKUP_TEXT.replace(new RegExp(`"${key}":[\\d.]+`), `"${key}":1e999`);
+  expect(parseText(text).error).toEqual({ kind: 'damaged', path: expect.stringContaining(key) });
+});
+
+test('rejects a credit whose link is not http or https', () => {
+  const text = BACKUP_TEXT.replace(/"url":"[^"]+"/, '"url":"tel:112"');
+  expect(parseText(text).error).toEqual({ kind: 'damaged', path: expect.stringMatching(/\.url$/) });
+});
+
 test('rejects two records with one id', () => {
   const result = parseEditedBackup(({ data }) =>
     data.trips.push({ ...data.trips[0], name: 'Other' }),

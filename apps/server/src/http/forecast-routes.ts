@@ -9,7 +9,6 @@ import {
 } from '@seasick/core/api';
 import type { FastifyInstance } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 
 import type { ForecastService } from '../forecast/forecast-service';
 
@@ -35,7 +34,7 @@ export function registerForecastRoutes(
       compress: false,
       schema: {
         summary: 'Waves and weather at a position, for the hour nearest to `time`',
-        querystring: z.compile(forecastQuerySchema),
+        querystring: forecastQuerySchema,
         response: { 200: forecastSchema, ...ERROR_RESPONSES },
       },
     },
@@ -54,7 +53,7 @@ export function registerForecastRoutes(
     {
       schema: {
         summary: 'Waves and weather at a position, hourly from 24 hours ago to 7 days ahead',
-        querystring: z.compile(outlookQuerySchema),
+        querystring: outlookQuerySchema,
         response: { 200: outlookSchema, ...ERROR_RESPONSES },
       },
     },

@@ -37,7 +37,7 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
   await app.register(rateLimit, { max: options.rateLimitPerMinute, timeWindow: MINUTE_MS });
   await app.register(compress, { globalDecompression: false });
   await app.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Forecast API', version: '1.0.0' } },
+    openapi: { info: { title: 'Forecast API', version: '1.0.0' } },
     transform: jsonSchemaTransform,
   });
   return app;

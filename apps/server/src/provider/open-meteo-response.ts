@@ -18,11 +18,11 @@ import { ProviderError } from './provider';
 const NAN_TOKEN = /-?\bnan\b/g;
 
 const responseSchema = z.object({
-  latitude: z.number().nullable(),
-  longitude: z.number().nullable(),
+  latitude: z.number().finite().nullable(),
+  longitude: z.number().finite().nullable(),
   hourly_units: z.record(z.string(), z.string()),
   hourly: z
-    .object({ time: z.tuple([z.number()], z.number()).refine(isHourlySequence) })
+    .object({ time: z.tuple([z.number()]).rest(z.number()).refine(isHourlySequence) })
     .catchall(z.array(z.number().nullable())),
 });
 type OpenMeteoResponse = z.infer<typeof responseSchema>;

@@ -3,11 +3,11 @@ import { z } from 'zod';
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 
 const parameterSchema = z
-  .string({ error: ({ input }) => (input === undefined ? 'is required' : 'must be given once') })
+  .string({ required_error: 'is required', invalid_type_error: 'must be given once' })
   .trim();
 
 /** Not `z.coerce.number()`, which reads an empty parameter as 0. */
-function createDegreesSchema(limitDeg: number): z.ZodType<number, string> {
+function createDegreesSchema(limitDeg: number): z.ZodType<number, z.ZodTypeDef, string> {
   const range = `from -${limitDeg} to ${limitDeg}`;
   return parameterSchema
     .regex(DECIMAL_PATTERN, 'must be a decimal number')
@@ -30,12 +30,12 @@ export const outlookQuerySchema = z.object({
 });
 
 export const forecastQuerySchema = outlookQuerySchema.extend({
-  time: parameterSchema
-    .overwrite(normalizeTime)
-    .pipe(
-      z.iso.datetime({
+  time: z
+    .preprocess(
+      (time) => (typeof time === 'string' ? normalizeTime(time.trim()) : time),
+      parameterSchema.datetime({
         offset: true,
-        error: 'must be an ISO 8601 time with Z or a UTC offset, such as 2025-06-01T14:00:00Z',
+        message: 'must be an ISO 8601 time with Z or a UTC offset, such as 2025-06-01T14:00:00Z',
       }),
     )
     .describe('ISO 8601 with Z or a UTC offset, from 24 hours ago to 7 days ahead'),

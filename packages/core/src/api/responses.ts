@@ -2,28 +2,32 @@ import { z } from 'zod';
 
 import { WEATHER_KEYS, type WeatherKey } from '../weather';
 
-const readingSchema = z.number().nullable();
+const readingSchema = z.number().finite().nullable();
 const weatherShape = Object.fromEntries(WEATHER_KEYS.map((key) => [key, readingSchema])) as Record<
   WeatherKey,
   typeof readingSchema
 >;
 
-const forecastHourSchema = z.object({ time: z.iso.datetime(), ...weatherShape });
+const forecastHourSchema = z.object({ time: z.string().datetime(), ...weatherShape });
 export type ForecastHour = z.infer<typeof forecastHourSchema>;
 
 export const creditSchema = z.object({
   /** Shown as "Weather data by <name>". */
   name: z.string(),
-  url: z.httpUrl().nullable(),
+  url: z
+    .string()
+    .url()
+    .regex(/^https?:\/\//i)
+    .nullable(),
 });
 export type Credit = z.infer<typeof creditSchema>;
 
 const provenanceShape = {
   credit: creditSchema,
   /** When the server fetched the data from its provider. */
-  fetchedAt: z.iso.datetime(),
+  fetchedAt: z.string().datetime(),
   /** The centre of the wave model's cell, which near a coast can be far from the request. */
-  waveCell: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+  waveCell: z.object({ lat: z.number().finite(), lon: z.number().finite() }).nullable(),
   /** The provider calls that failed. Their fields are null because they are unknown, not absent. */
   unavailable: z.array(z.enum(['marine', 'atmosphere'])),
 };

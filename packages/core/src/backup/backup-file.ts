@@ -27,7 +27,7 @@ export type BackupError =
 export type BackupParseResult = { backup: Backup } | { error: BackupError };
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
-const newerFormatSchema = formatSchema.extend({ version: z.int().gt(BACKUP_VERSION) });
+const newerFormatSchema = formatSchema.extend({ version: z.number().int().gt(BACKUP_VERSION) });
 const backupFileSchema = formatSchema.extend({
   version: z.literal(BACKUP_VERSION),
   createdAt: instantSchema,

@@ -21,7 +21,7 @@ import { WAVE_KEYS } from '../weather';
 const MAX_UTC_OFFSET_MIN = 24 * 60;
 
 function createFieldSchema({ min, max, isInteger }: Field): z.ZodNumber {
-  return (isInteger ? z.int() : z.number()).min(min).max(max);
+  return (isInteger ? z.number().int() : z.number()).min(min).max(max);
 }
 
 /** Exactly as `toISOString` writes it, because stored times are sorted and compared as text. */
@@ -33,7 +33,7 @@ export const instantSchema = z
 const textSchema = z.string().max(MAX_NOTES_LENGTH);
 const idSchema = textSchema.min(1);
 const scoreSchema = z.number().min(0).max(MAX_SCORE);
-const magnitudeSchema = z.number().nonnegative();
+const magnitudeSchema = z.number().nonnegative().finite();
 
 const spotSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -56,8 +56,8 @@ export const settingsSchema = z.object({
   units: z.enum(UNIT_SYSTEMS),
   windUnit: z.enum(WIND_UNITS),
   theme: z.enum(THEME_SETTINGS),
-  guideFontStep: z.int().min(GUIDE_FONT_STEPS.min).max(GUIDE_FONT_STEPS.max),
-  tripDurationH: z.number().positive(),
+  guideFontStep: z.number().int().min(GUIDE_FONT_STEPS.min).max(GUIDE_FONT_STEPS.max),
+  tripDurationH: z.number().positive().finite(),
   allowsNight: z.boolean(),
   updatedAt: instantSchema,
 });
@@ -65,7 +65,7 @@ export const settingsSchema = z.object({
 export const predictionSchema = z.object({
   id: idSchema,
   createdAt: instantSchema,
-  targetTime: z.iso.datetime(),
+  targetTime: z.string().datetime(),
   spot: spotSchema.nullable(),
   // A flat calm and a forecast hour can lie outside the Predict form's ranges.
   waveHeightM: magnitudeSchema,

@@ -9,6 +9,6 @@ export const fetchedFieldsSchema = z.array(z.enum(WEATHER_KEYS));
 export const fetchOriginSchema: z.ZodType<FetchOrigin> = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  time: z.iso.datetime(),
+  time: z.string().datetime(),
   credit: creditSchema,
 });
