@@ -7,6 +7,7 @@ export * from './fields/fields';
 export * from './fields/parse-decimal';
 export * from './forecast';
 export * from './measurement';
+export * from './memoize';
 export * from './numbers';
 export * from './position';
 export * from './seasickness';

@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+
 import { initializeDatabase } from '../../../apps/mobile/src/data/migrate';
+import { createLogEntryArbitrary } from '../../support/logbook-records';
 import { openSqlite } from '../../support/sqlite';
 import { COMPLETE_USER_DATA } from '../../support/user-data';
 import { openDatabaseWith } from '../backup/database-setup';
@@ -85,6 +88,8 @@ test.each([
   ' padded\t',
   'part_x0041_',
   'a\u0007b',
+  'a\\"b',
+  '</sheetData> A1:B2',
 ])('writes the notes %j as the same text', async (notes) => {
   expect((await exportEntry({ notes })).Notes).toBe(notes);
 });
@@ -95,6 +100,33 @@ test('writes pasted Windows line breaks as line breaks', async () => {
 
 test('replaces a character that XML cannot hold', async () => {
   expect((await exportEntry({ notes: 'a\uFFFFb' })).Notes).toBe('a\uFFFDb');
+});
+
+test('texts that are equal once escaped do not shift the texts after them', async () => {
+  const notes = ['one\r\ntwo', 'one\ntwo', 'Notes', 'last'];
+  const { records } = await exportEntries(notes.map((text) => ({ notes: text })));
+  expect(records.map((record) => record.Notes)).toEqual(['one\ntwo', 'one\ntwo', 'Notes', 'last']);
+});
+
+test('any entries keep their values in their own rows', async () => {
+  const entriesArbitrary = fc.uniqueArray(createLogEntryArbitrary('trip-1'), {
+    comparator: (first, second) => first.id === second.id || first.time === second.time,
+  });
+  await fc.assert(
+    fc.asyncProperty(entriesArbitrary, async (entries) => {
+      const expectedRecords = entries
+        .toSorted((first, second) => Date.parse(first.time) - Date.parse(second.time))
+        .map((entry) => ({
+          'Latitude (°)': entry.lat,
+          Place: entry.placeName ?? undefined,
+          'Heading (°)': entry.headingDeg ?? undefined,
+          'Comfort score': entry.score ?? undefined,
+          Notes: entry.notes || undefined,
+        }));
+      expect((await exportEntries(entries)).records).toMatchObject(expectedRecords);
+    }),
+    { numRuns: 25 },
+  );
 });
 
 test('marks forecasts and fetched values', async () => {

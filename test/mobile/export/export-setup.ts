@@ -1,3 +1,4 @@
+import { findTrip } from '../../../apps/mobile/src/data/trip-repository';
 import { exportTrip } from '../../../apps/mobile/src/features/export/export-trip';
 import { createFormatter } from '../../../apps/mobile/src/i18n/formatter';
 import { getDirection, resolveLocale } from '../../../apps/mobile/src/i18n/languages';
@@ -26,8 +27,9 @@ export async function exportDatabase(
     preferences: { units, windUnit },
     uses24HourClock: true,
   });
+  const tripSummary = { ...(await findTrip(database, trip.id)), ...trip };
   const nowMs = new Date(2027, 6, 4, 12).getTime();
-  const file = await exportTrip(database, trip, {
+  const file = await exportTrip(database, tripSummary, {
     t,
     formatter,
     isRightToLeft: direction === 'rtl',

@@ -1,5 +1,6 @@
 import { LANGUAGES } from '@seasick/core';
 
+import { createDatabase } from '../../../apps/mobile/src/data/database';
 import { saveLogEntry } from '../../../apps/mobile/src/data/log-entry-repository';
 import { buildLogEntry, buildTrip } from '../../support/logbook-records';
 import { buildVoyageEntries, OPEN_METEO_ORIGIN } from '../../support/user-data';
@@ -43,6 +44,45 @@ test('exports all four entries when one has damaged fetchedFields', async () => 
   expect(records.map((record) => record.Notes)).toEqual(['a', 'b', 'c', 'd']);
 });
 
+test.each(['{"credit":', '{"credit":7}', '[]'])(
+  'exports an entry whose fetchOrigin is %s, without a credit',
+  async (json) => {
+    const { connection, database } = await openTripDatabase([{ notes: 'a' }]);
+    await connection.execute('UPDATE log_entries SET fetch_origin = ?', [json]);
+    const { records, creditSheet } = await exportDatabase(database);
+    expect(records).toMatchObject([{ Notes: 'a' }]);
+    expect(getSheetText(creditSheet)).not.toContain('Weather data by');
+  },
+);
+
+test('a read that fails on the second page fails the export', async () => {
+  const { connection } = await openTripDatabase(buildVoyageEntries(1001));
+  const execute = (sql, params) =>
+    params.includes('entry-999')
+      ? Promise.reject(new Error('disk I/O error'))
+      : connection.execute(sql, params);
+  await expect(exportDatabase(createDatabase({ execute }))).rejects.toMatchObject({
+    cause: { message: 'disk I/O error' },
+  });
+});
+
+test('the filter covers every row and column', async () => {
+  const { logSheet } = await exportEntries([{}, {}, {}]);
+  expect(logSheet.autoFilter).toBe(`A1:${logSheet.lastColumn.letter}4`);
+});
+
+test('each number has the format of its column', async () => {
+  const { logSheet, headers } = await exportEntries(buildVoyageEntries(1));
+  const formats = headers.map((header, index) => [header, logSheet.getCell(2, index + 1).numFmt]);
+  expect(Object.fromEntries(formats)).toMatchObject({
+    'Local time': 'yyyy-mm-dd hh:mm:ss',
+    'UTC offset (h)': undefined,
+    'Time (UTC)': 'yyyy-mm-dd hh:mm:ss',
+    'Longitude (°)': '0.00000',
+    'Wave period (s)': '0.0',
+  });
+});
+
 describe('a trip of several pages', () => {
   const entries = buildVoyageEntries(2000);
   const onProgress = jest.fn();
@@ -56,6 +96,10 @@ describe('a trip of several pages', () => {
     expect(records.map((record) => record['Time (UTC)'].toISOString())).toEqual(
       entries.map(({ time }) => time),
     );
+  });
+
+  test('has each note beside its entry', () => {
+    expect(records.map((record) => record.Notes ?? '')).toEqual(entries.map(({ notes }) => notes));
   });
 
   test('reports its progress', () => {

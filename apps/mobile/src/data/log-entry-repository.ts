@@ -1,5 +1,5 @@
 import type { LogEntry, Trip } from '@seasick/core/logbook';
-import { and, asc, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { fromLogEntryRow, toLogEntryRow } from './log-entry-row';
@@ -21,23 +21,31 @@ export async function findLogEntry(database: Database, id: string): Promise<LogE
   return row ? fromLogEntryRow(row) : null;
 }
 
-/** One page in time order. */
-export async function listLogEntries(
-  database: Database,
+/** Matches the entries of a trip that follow `after` in the page's order. */
+export function getPageCondition(
   tripId: string,
-  { after, limit, isNewestFirst }: PageRequest,
-): Promise<LogEntry[]> {
-  const order = isNewestFirst ? desc : asc;
+  { after, isNewestFirst }: Omit<PageRequest, 'limit'>,
+): SQL | undefined {
   const compare = isNewestFirst ? lt : gt;
   const isAfterCursor = after
     ? compare(sql`(${logEntries.time}, ${logEntries.id})`, sql`(${after.time}, ${after.id})`)
     : undefined;
+  return and(eq(logEntries.tripId, tripId), isAfterCursor);
+}
+
+/** One page in time order. */
+export async function listLogEntries(
+  database: Database,
+  tripId: string,
+  page: PageRequest,
+): Promise<LogEntry[]> {
+  const order = page.isNewestFirst ? desc : asc;
   const rows = await database
     .select()
     .from(logEntries)
-    .where(and(eq(logEntries.tripId, tripId), isAfterCursor))
+    .where(getPageCondition(tripId, page))
     .orderBy(order(logEntries.time), order(logEntries.id))
-    .limit(limit);
+    .limit(page.limit);
   return rows.map(fromLogEntryRow);
 }
 

@@ -22,8 +22,8 @@ export function fromLogEntryRow(row: LogEntryRow): LogEntry {
   };
 }
 
-function parseJsonColumn<Value>(json: string | null, schema: ZodType<Value>): Value | null {
-  if (json === null) return null;
+export function parseJsonColumn<Value>(json: unknown, schema: ZodType<Value>): Value | null {
+  if (typeof json !== 'string') return null;
   try {
     return schema.parse(JSON.parse(json));
   } catch {

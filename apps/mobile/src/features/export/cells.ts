@@ -11,10 +11,6 @@ export function createTextCell(text: string | null | undefined): Cell {
   return text ? { t: 's', v: escapeCellText(text) } : BLANK_CELL;
 }
 
-export function createNumberCell(value: number, numberFormat: string): Cell {
-  return { t: 'n', v: value, z: numberFormat };
-}
-
 export function createLinkCell(url: string | null): Cell {
   return url === null ? BLANK_CELL : { t: 's', v: escapeCellText(url), l: { Target: url } };
 }

@@ -1,16 +1,16 @@
-import type { Trip } from '@seasick/core/logbook';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { TripSummary } from '../../data/trip-repository';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { ProgressBar } from '../../ui/progress-bar';
 import { SPACE, useTheme } from '../../ui/theme';
 import { useTripExport } from './use-trip-export';
 
-export function ExportButton({ trip }: { trip: Trip }): ReactNode {
+export function ExportButton({ trip }: { trip: TripSummary }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { mutate, isPending, progress } = useTripExport(trip);

@@ -1,23 +1,21 @@
 import type { Credit } from '@seasick/core/api';
 import { createFileName } from '@seasick/core/export';
-import type { LogEntry, Trip } from '@seasick/core/logbook';
 import type { TFunction } from 'i18next';
 
 import type { Database } from '../../data/database';
-import { listLogEntries } from '../../data/log-entry-repository';
+import { SCAN_PAGE_SIZE, scanLogEntries } from '../../data/log-entry-scan';
 import { listMeasurements } from '../../data/measurement-repository';
-import { findTrip } from '../../data/trip-repository';
+import type { TripSummary } from '../../data/trip-repository';
 import type { Formatter } from '../../i18n/formatter';
 import type { SharedFile } from '../../services/files';
-import { createCreditRows } from './credit-rows';
+import { createCreditCells } from './credit-cells';
 import { createLogColumns } from './log-columns';
 import { createLogTable } from './log-table';
 import { writeWorkbook } from './write-workbook';
 
 const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const PAGE_SIZE = 1000;
-/** The share of the progress bar that reading fills. The rest is SheetJS's one synchronous write. */
-const READ_PROGRESS_FRACTION = 0.8;
+/** The share of the progress bar that the rows fill. The rest is the writing of the archive. */
+const ROW_PROGRESS_FRACTION = 0.8;
 const CREDIT_COLUMN_WIDTH = 120;
 
 interface ExportOptions {
@@ -31,44 +29,36 @@ interface ExportOptions {
 
 export async function exportTrip(
   database: Database,
-  trip: Trip,
+  trip: TripSummary,
   { t, formatter, isRightToLeft, nowMs, onProgress }: ExportOptions,
 ): Promise<SharedFile> {
-  const entryCount = (await findTrip(database, trip.id))?.entryCount ?? 0;
   const measurements = await listMeasurements(database);
   const table = createLogTable(createLogColumns(t, formatter), measurements, isRightToLeft);
   const creditByName = new Map<string, Credit>();
 
-  let readCount = 0;
-  let page: LogEntry[] = [];
-  do {
-    page = await listLogEntries(database, trip.id, {
-      after: page.at(-1) ?? null,
-      limit: PAGE_SIZE,
-    });
-    for (const entry of page) {
-      table.appendEntry(entry);
-      const credit = entry.fetchOrigin?.credit;
-      if (credit) creditByName.set(credit.name, credit);
+  let exportedCount = 0;
+  await scanLogEntries(database, trip.id, (entries) => {
+    table.appendEntries(entries);
+    for (const { credit } of entries) if (credit) creditByName.set(credit.name, credit);
+    exportedCount += entries.length;
+    if (trip.entryCount > SCAN_PAGE_SIZE) {
+      onProgress((ROW_PROGRESS_FRACTION * exportedCount) / trip.entryCount);
     }
-    readCount += page.length;
-    if (entryCount > PAGE_SIZE) onProgress((READ_PROGRESS_FRACTION * readCount) / entryCount);
-  } while (page.length === PAGE_SIZE);
+  });
 
   const logSheet = {
     name: t('common.tabs.logbook'),
-    rows: table.rows,
+    data: table.data,
     columnWidths: table.getColumnWidths(),
-    hasFilter: true,
   };
   const creditSheet = {
     name: t('export.credits.sheetName'),
-    rows: createCreditRows(t, trip.name, [...creditByName.values()]),
+    cells: createCreditCells(t, trip.name, [...creditByName.values()]),
     columnWidths: [CREDIT_COLUMN_WIDTH],
   };
   return {
     name: createFileName(trip.name, nowMs, 'xlsx'),
     mimeType: XLSX_MIME_TYPE,
-    bytes: writeWorkbook([logSheet, creditSheet], isRightToLeft),
+    bytes: writeWorkbook(logSheet, creditSheet, isRightToLeft),
   };
 }

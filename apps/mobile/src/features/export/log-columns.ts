@@ -6,13 +6,15 @@ import {
   LOG_FIELDS,
   type LogFieldKey,
   type Measurement,
+  memoize,
   roundTo,
 } from '@seasick/core';
 import { toDateSerial } from '@seasick/core/export';
-import type { LogEntry } from '@seasick/core/logbook';
 import type { TFunction } from 'i18next';
 
+import type { ScannedEntry } from '../../data/log-entry-scan';
 import type { Formatter } from '../../i18n/formatter';
+import type { CellValue } from './sheet-data';
 
 const TIME_FORMAT = 'yyyy-mm-dd hh:mm:ss';
 const COORDINATE_FORMAT = '0.00000';
@@ -23,9 +25,10 @@ export interface LogColumn {
   header: string;
   /** A spreadsheet format code. The default is "General". */
   numberFormat?: string;
-  getValue: (entry: LogEntry, measurement?: Measurement) => string | number | null | undefined;
+  getValue: (entry: ScannedEntry, measurement?: Measurement) => CellValue;
 }
 
+/** Conversions and translations are memoized, because a long trip repeats the same values. */
 export function createLogColumns(t: TFunction, formatter: Formatter): LogColumn[] {
   return [
     ...createTimeColumns(t),
@@ -37,7 +40,6 @@ export function createLogColumns(t: TFunction, formatter: Formatter): LogColumn[
   ];
 }
 
-/** Serial numbers, because SheetJS converts a Date through the device's zone, up to 52 s wrong. */
 function createTimeColumns(t: TFunction): LogColumn[] {
   return [
     {
@@ -55,7 +57,7 @@ function createTimeColumns(t: TFunction): LogColumn[] {
 }
 
 function createPlaceColumns(t: TFunction, formatter: Formatter): LogColumn[] {
-  const formatCountry = memoizeText(formatter.formatCountry);
+  const formatCountry = memoize(formatter.formatCountry);
   return [
     {
       header: t('export.columns.latitude'),
@@ -80,20 +82,21 @@ function createReadingColumns(key: LogFieldKey, t: TFunction, formatter: Formatt
   const label = t(`fields.labels.${key}`);
 
   function mapReading(convert: (storedValue: number) => string | number): LogColumn['getValue'] {
-    return ({ [key]: storedValue }) => (storedValue === null ? null : convert(storedValue));
+    const convertOnce = memoize(convert);
+    return ({ [key]: storedValue }) => (storedValue === null ? null : convertOnce(storedValue));
   }
 
   if (key === 'wmoCode') {
     return [
       { header: t('export.columns.wmoCode'), getValue: ({ wmoCode }) => wmoCode },
-      { header: label, getValue: mapReading(memoizeText(formatter.formatWeatherCode)) },
+      { header: label, getValue: mapReading(formatter.formatWeatherCode) },
     ];
   }
 
   const unit = getDisplayUnit(field.quantity, formatter.preferences);
   const column: LogColumn = {
     header: t('export.columnWithUnit', { label, unit: unit.symbol }),
-    numberFormat: field.isInteger ? '0' : `0.${'0'.repeat(Math.max(1, unit.decimals))}`,
+    numberFormat: field.isInteger ? undefined : `0.${'0'.repeat(Math.max(1, unit.decimals))}`,
     getValue: mapReading((storedValue) => roundTo(unit.fromStored(storedValue), READING_DECIMALS)),
   };
   return key === 'windSpeedMs'
@@ -123,12 +126,13 @@ function createComfortColumns(t: TFunction): LogColumn[] {
 function createOriginColumns(t: TFunction): LogColumn[] {
   const forecastLabel = t('export.kinds.forecast');
   const observationLabel = t('export.kinds.observation');
-  const separator = t('common.listSeparator');
-  const getFieldLabel = memoizeText((key: LogFieldKey) => t(`fields.labels.${key}`));
+  const formatFields = memoize((keys: LogFieldKey[]) =>
+    keys.map((key) => t(`fields.labels.${key}`)).join(t('common.listSeparator')),
+  );
   return [
     {
       header: t('export.columns.fetchedFields'),
-      getValue: ({ fetchedFields }) => fetchedFields.map(getFieldLabel).join(separator),
+      getValue: ({ fetchedFields }) => formatFields(fetchedFields),
     },
     // Never blank, so the long text before it cannot overflow into the notes column.
     {
@@ -136,14 +140,4 @@ function createOriginColumns(t: TFunction): LogColumn[] {
       getValue: ({ isForecast }) => (isForecast ? forecastLabel : observationLabel),
     },
   ];
-}
-
-/** i18next lookups are slow, and a long trip repeats the same few in every row. */
-function memoizeText<Key>(getText: (key: Key) => string): (key: Key) => string {
-  const textByKey = new Map<Key, string>();
-  return (key) => {
-    const text = textByKey.get(key) ?? getText(key);
-    textByKey.set(key, text);
-    return text;
-  };
 }

@@ -1,8 +1,8 @@
 import type { Measurement } from '@seasick/core';
-import type { LogEntry } from '@seasick/core/logbook';
 
-import { type Cell, createNumberCell, createTextCell } from './cells';
+import type { ScannedEntry } from '../../data/log-entry-scan';
 import type { LogColumn } from './log-columns';
+import { type CellValue, createSheetData, type SheetData } from './sheet-data';
 
 /** In characters. The padding leaves room for the header's filter button. */
 const COLUMN_WIDTH = { padding: 3, max: 50 };
@@ -12,8 +12,8 @@ const WESTERN_DIGITS_PREFIX = '[$-1010409]';
 
 export interface LogTable {
   /** The header row, then one row for each appended entry. */
-  rows: Cell[][];
-  appendEntry: (entry: LogEntry) => void;
+  data: SheetData;
+  appendEntries: (entries: ScannedEntry[]) => void;
   /** In characters. */
   getColumnWidths: () => number[];
 }
@@ -26,33 +26,26 @@ export function createLogTable(
   const measurementById = new Map<string | null, Measurement>(
     measurements.map((measurement) => [measurement.id, measurement]),
   );
-  const formattedColumns = columns.map(({ getValue, numberFormat = 'General' }) => ({
-    getValue,
-    numberFormat: isRightToLeft ? WESTERN_DIGITS_PREFIX + numberFormat : numberFormat,
-  }));
-  const rows = [columns.map(({ header }) => createTextCell(header))];
+  const formatPrefix = isRightToLeft ? WESTERN_DIGITS_PREFIX : '';
+  const data = createSheetData(
+    columns.map(({ numberFormat = 'General' }) => formatPrefix + numberFormat),
+  );
+  data.appendRows([columns.map(({ header }) => header)]);
 
-  function appendEntry(entry: LogEntry): void {
+  function getRowValues(entry: ScannedEntry): CellValue[] {
     const measurement = measurementById.get(entry.measurementId);
-    rows.push(
-      formattedColumns.map(({ getValue, numberFormat }) => {
-        const value = getValue(entry, measurement);
-        return typeof value === 'number'
-          ? createNumberCell(value, numberFormat)
-          : createTextCell(value);
-      }),
-    );
+    return columns.map(({ getValue }) => getValue(entry, measurement));
   }
 
   function getColumnWidth({ numberFormat = '' }: LogColumn, columnIndex: number): number {
     // A formatted time is as long as its format code. Other numbers are shorter than their header.
-    let maxLength = numberFormat.length;
-    for (const row of rows) {
-      const value = row[columnIndex]?.v;
-      if (typeof value === 'string') maxLength = Math.max(maxLength, value.length);
-    }
+    const maxLength = Math.max(numberFormat.length, data.maxTextLengths[columnIndex] ?? 0);
     return Math.min(maxLength + COLUMN_WIDTH.padding, COLUMN_WIDTH.max);
   }
 
-  return { rows, appendEntry, getColumnWidths: () => columns.map(getColumnWidth) };
+  return {
+    data,
+    appendEntries: (entries) => data.appendRows(entries.map(getRowValues)),
+    getColumnWidths: () => columns.map(getColumnWidth),
+  };
 }

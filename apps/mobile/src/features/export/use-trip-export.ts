@@ -1,7 +1,7 @@
-import type { Trip } from '@seasick/core/logbook';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { TripSummary } from '../../data/trip-repository';
 import { useFormatter } from '../../i18n/formatter';
 import { type DatabaseMutation, useDatabaseMutation } from '../../services/database-hooks';
 import { useServices } from '../../services/services';
@@ -14,7 +14,7 @@ interface TripExport extends DatabaseMutation<void, void> {
 }
 
 /** Builds the trip's workbook and opens the share sheet with it. */
-export function useTripExport(trip: Trip): TripExport {
+export function useTripExport(trip: TripSummary): TripExport {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { direction } = useTheme();

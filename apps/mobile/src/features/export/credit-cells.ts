@@ -9,16 +9,14 @@ const OPEN_METEO = {
   licenseUrl: 'https://creativecommons.org/licenses/by/4.0/',
 };
 
-/** `credits` are the providers of the trip's fetched values. */
-export function createCreditRows(t: TFunction, tripName: string, credits: Credit[]): Cell[][] {
-  const cells = [
+/** The credit sheet's only column. `credits` are the providers of the trip's fetched values. */
+export function createCreditCells(t: TFunction, tripName: string, credits: Credit[]): Cell[] {
+  return [
     createTextCell(tripName),
     createTextCell(t('export.credits.madeWith', { appName: t('common.appName') })),
     createTextCell(t('export.credits.conventions')),
     ...credits.flatMap((credit) => createProviderCells(t, credit)),
   ];
-  // One column, so that a long sentence overflows into empty cells and is not clipped.
-  return cells.map((cell) => [cell]);
 }
 
 /** CC BY requires the source, a link to the license, and a note of changes. */
