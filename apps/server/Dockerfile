@@ -16,4 +16,4 @@ USER node
 WORKDIR /app/apps/server
 EXPOSE 8787
 # The package's start script, without the memory cost of an npm process.
-CMD ["node", "--max-old-space-size=512", "--max-semi-space-size=16", "--import", "tsx", "src/main.ts"]
+CMD ["node", "--max-old-space-size=512", "--max-semi-space-size=16", "--no-allocation-site-pretenuring", "--import", "tsx", "src/main.ts"]

@@ -47,6 +47,17 @@ describe('a spot costs two provider calls', () => {
   });
 });
 
+test('adjacent cells are cached separately, also across longitude 180', async () => {
+  const server = await fixture.startServer();
+  const positions = [-0.01, 0, 0.01].flatMap((lat) =>
+    [-180, -0.01, 0, 0.01, 179.99].map((lon) => ({ lat, lon })),
+  );
+
+  for (const position of positions) await server.getForecast(position);
+
+  expect(fixture.provider.calls).toHaveLength(2 * positions.length);
+});
+
 describe.each(['memory', 'PostgreSQL'])('a series cached in %s', (layer) => {
   let server;
   beforeEach(async () => {

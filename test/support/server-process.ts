@@ -5,8 +5,8 @@ import path from 'node:path';
 import serverPackage from '../../apps/server/package.json';
 
 const SERVER_ENTRY = path.join(__dirname, '../../apps/server/src/main.ts');
-/** The heap limits that production runs with. */
-const HEAP_FLAGS = serverPackage.scripts.start.match(/--max-\S+/g) ?? [];
+/** The heap settings that production runs with. */
+const HEAP_FLAGS = serverPackage.scripts.start.match(/--(max|no)-\S+/g) ?? [];
 
 /** Runs a TypeScript server in a child process, on an ephemeral loopback port. */
 export function spawnServer(settings: Record<string, string>, entryPath = SERVER_ENTRY) {

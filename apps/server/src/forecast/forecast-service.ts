@@ -16,10 +16,6 @@ import { copyHourValues, type PackedSeries } from './packed-series';
 import { FORECAST_PARTS, type ForecastPart } from './series';
 
 const OUTLOOK_HOUR_COUNT = (HORIZON_PAST_MS + HORIZON_FUTURE_MS) / HOUR_MS + 1;
-const EMPTY_HOUR = Object.fromEntries([
-  ['time', ''],
-  ...WEATHER_KEYS.map((key) => [key, null]),
-]) as ForecastHour;
 
 /** Null for a part that is unavailable. At least one part is present. */
 type SpotSeries = Record<ForecastPart, PackedSeries | null>;
@@ -58,7 +54,9 @@ export function createForecastService(cache: MemoryCache, credit: Credit): Forec
 }
 
 function readHour({ marine, atmosphere }: SpotSeries, hourMs: number): ForecastHour {
-  const hour = { ...EMPTY_HOUR, time: formatTime(hourMs) };
+  // Not spread from a template: V8 then creates new hidden classes whenever a key is added.
+  const hour = { time: formatTime(hourMs) } as ForecastHour;
+  for (const key of WEATHER_KEYS) hour[key] = null;
   if (marine) copyHourValues(marine, hourMs, hour);
   if (atmosphere) copyHourValues(atmosphere, hourMs, hour);
   return hour;

@@ -26,16 +26,22 @@ interface MemoryCacheOptions {
   metrics: Metrics;
 }
 
+/** One integer for each part of each 0.01° cell. A string key takes several times as long to look up. */
+function getCacheKey({ part, position }: SeriesKey): number {
+  const cellIndex = Math.round(position.lat * 100) * 36_000 + Math.round(position.lon * 100);
+  return cellIndex * FORECAST_PARTS.length + FORECAST_PARTS.indexOf(part);
+}
+
 /** A bounded cache in front of `loadSeries`. Concurrent requests for a key share one load. */
 export function createMemoryCache({
   loadSeries,
   getNowMs,
   metrics,
 }: MemoryCacheOptions): MemoryCache {
-  const cache = new LRUCache<string, PackedSeries>({ max: MAX_SPOT_COUNT * FORECAST_PARTS.length });
-  const pendingLoads = new Map<string, Promise<CacheResult>>();
+  const cache = new LRUCache<number, PackedSeries>({ max: MAX_SPOT_COUNT * FORECAST_PARTS.length });
+  const pendingLoads = new Map<number, Promise<CacheResult>>();
 
-  async function loadIntoCache(cacheKey: string, key: SeriesKey): Promise<CacheResult> {
+  async function loadIntoCache(cacheKey: number, key: SeriesKey): Promise<CacheResult> {
     metrics.memoryCacheMisses.inc();
     const { cached: loaded, error } = await loadSeries(key);
     let newest = cache.get(cacheKey);
@@ -51,7 +57,7 @@ export function createMemoryCache({
 
   return {
     async getSeries(key) {
-      const cacheKey = `${key.part} ${key.position.lat} ${key.position.lon}`;
+      const cacheKey = getCacheKey(key);
       const series = cache.get(cacheKey);
       if (series && isFresh(series.fetchedAtMs, getNowMs())) return { series };
 

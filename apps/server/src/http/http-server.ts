@@ -34,7 +34,16 @@ export async function createHttpServer(options: HttpServerOptions): Promise<Fast
     // Closing ends only idle connections. A busy one would stay open after its response.
     app.server.keepAliveTimeout = 1;
   });
-  await app.register(rateLimit, { max: options.rateLimitPerMinute, timeWindow: MINUTE_MS });
+  await app.register(rateLimit, {
+    max: options.rateLimitPerMinute,
+    timeWindow: MINUTE_MS,
+    // Only a 429 carries the limit's headers. The app reads none of them on a success.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
   await app.register(compress, { globalDecompression: false });
   await app.register(swagger, {
     openapi: { info: { title: 'Forecast API', version: '1.0.0' } },

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
+/** `z.string().datetime()` would compile this pattern again for every value. */
+const TIME_PATTERN = z.datetimeRegex({ offset: true });
 
 const parameterSchema = z
   .string({ required_error: 'is required', invalid_type_error: 'must be given once' })
@@ -11,8 +13,12 @@ function createDegreesSchema(limitDeg: number): z.ZodType<number, z.ZodTypeDef, 
   const range = `from -${limitDeg} to ${limitDeg}`;
   return parameterSchema
     .regex(DECIMAL_PATTERN, 'must be a decimal number')
-    .transform(Number)
-    .refine((degrees) => Math.abs(degrees) <= limitDeg, `must be ${range}`)
+    .transform((text, context) => {
+      const degrees = Number(text);
+      if (Math.abs(degrees) <= limitDeg) return degrees;
+      context.addIssue({ code: 'custom', message: `must be ${range}` });
+      return z.NEVER;
+    })
     .describe(`WGS 84 decimal degrees, ${range}`);
 }
 
@@ -33,10 +39,10 @@ export const forecastQuerySchema = outlookQuerySchema.extend({
   time: z
     .preprocess(
       (time) => (typeof time === 'string' ? normalizeTime(time.trim()) : time),
-      parameterSchema.datetime({
-        offset: true,
-        message: 'must be an ISO 8601 time with Z or a UTC offset, such as 2025-06-01T14:00:00Z',
-      }),
+      parameterSchema.regex(
+        TIME_PATTERN,
+        'must be an ISO 8601 time with Z or a UTC offset, such as 2025-06-01T14:00:00Z',
+      ),
     )
     .describe('ISO 8601 with Z or a UTC offset, from 24 hours ago to 7 days ahead'),
 });
