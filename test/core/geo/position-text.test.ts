@@ -55,6 +55,9 @@ describe('parsePosition', () => {
 
   test.each([
     ['50, -1', 50, -1],
+    ['50.0 46.1', 50, 46.1],
+    ['-33 151.2', -33, 151.2],
+    ['50 N 46.1 E', 50, 46.1],
     ['50,1.25', 50, 1.25],
     ['50.5,1', 50.5, 1],
     ['50,5,1,25', 50.5, 1.25],
@@ -74,6 +77,9 @@ describe('parsePosition', () => {
     ['50N 1S', 'invalidFormat'],
     ['50.5 30 N 1 W', 'invalidFormat'],
     ['50.30.5N 1.18.2W', 'invalidFormat'],
+    ['50 46.1', 'ambiguousPair'],
+    ['-33 51,6', 'ambiguousPair'],
+    ['50:05', 'ambiguousPair'],
     ['54 20 N 10 10 O', 'unknownLetter'],
     ['37 05 \u039d 25 10 E', 'unknownLetter'],
     ['-33.9 S 151.2 E', 'signAndLetter'],

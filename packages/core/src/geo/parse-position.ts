@@ -3,6 +3,7 @@ import type { Position } from '../position';
 
 export type PositionError =
   | 'invalidFormat'
+  | 'ambiguousPair'
   | 'unknownLetter'
   | 'signAndLetter'
   | 'minutesOutOfRange'
@@ -28,6 +29,9 @@ const NUMBER = String.raw`(\d+(?:\.\d+)?)(?![\d.])`;
 const COORDINATE = new RegExp(
   `^([NESW]?) ?([+-]?) ?${NUMBER} ?°?(?: ?${NUMBER} ?'?(?: ?${NUMBER} ?"?)?)? ?([NESW]?)$`,
 );
+
+/** "50 46.1" is either 50°46.1′ with no longitude, or 50°N 46.1°E. */
+const AMBIGUOUS_PAIR = /^[+-]?\d+ [0-5]?\d(\.\d+)?$/;
 
 /** Ways to split a position into two coordinates, the most explicit first. */
 const COORDINATE_PAIRS = [
@@ -91,6 +95,7 @@ export function parsePosition(text: string): PositionResult {
   const notation = normalizeNotation(text);
   // O is east in German and west in French, and Greek Ν is south, so no other letter is guessed.
   if (/(?![NESW])\p{L}/u.test(notation)) return createFailure('unknownLetter');
+  if (AMBIGUOUS_PAIR.test(notation)) return createFailure('ambiguousPair');
 
   const [, first, second] = COORDINATE_PAIRS.map((pair) => pair.exec(notation)).find(Boolean) ?? [];
   if (first === undefined || second === undefined) return createFailure('invalidFormat');
