@@ -143,3 +143,16 @@ test('editing only the note keeps imperial values and fetched tags exact', async
     updatedAt: expect.any(String),
   });
 });
+
+test("the system's Back closes the picker's search first, and then the picker", async () => {
+  const querySearchField = () => screen.queryByLabelText('Search for a place or position');
+  await openNewEntry();
+  await pressButton('Pick on map');
+  fireEvent.changeText(await screen.findByLabelText('Search for a place or position'), 'Cowes');
+  await screen.findAllByText('Cowes');
+
+  fireEvent(querySearchField(), 'requestClose');
+  expect(querySearchField()).toHaveDisplayValue('');
+  fireEvent(querySearchField(), 'requestClose');
+  expect(querySearchField()).toBeNull();
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { openMapDatabase } from '../support/map-database';
@@ -89,3 +90,17 @@ test('a GPS timeout offers the map and typing', async () => {
   pressButton('My position');
   expect(await screen.findByText(/pick on the map or type a position/)).toBeVisible();
 });
+
+if (Platform.OS === 'android') {
+  test("Android's Back closes the search first, and then the map", async () => {
+    const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await openMap();
+    fireEvent.changeText(screen.getByLabelText('Search for a place or position'), 'Cowes');
+    await screen.findAllByText('Cowes');
+
+    pressBack();
+    expect(screen.getByLabelText('Search for a place or position')).toHaveDisplayValue('');
+    pressBack();
+    expect(await screen.findByRole('button', { name: 'Calculate' })).toBeVisible();
+  });
+}

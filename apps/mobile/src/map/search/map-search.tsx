@@ -15,6 +15,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { TextField } from '../../ui/text-field';
 import { MAX_CONTENT_WIDTH, SPACE, useTheme } from '../../ui/theme';
+import { useBackOverride } from '../../ui/use-back-override';
 import type { GazetteerPlace } from '../data/gazetteer';
 import { PlaceResults } from './place-results';
 import { RecentSpots } from './recent-spots';
@@ -48,6 +49,8 @@ export function MapSearch({
     setIsRecentOpen(false);
     Keyboard.dismiss();
   }
+
+  useBackOverride(isOpen, closeSearch);
 
   function selectPlace(place: GazetteerPlace): void {
     closeSearch();
