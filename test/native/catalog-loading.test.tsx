@@ -33,15 +33,20 @@ test('an unreadable catalogue is reported, and the app starts in English', async
   expect(reportError).toHaveBeenCalledWith(error);
 });
 
-test('the screen keeps its language until the chosen one has been read', async () => {
+test.each([
+  ['on an English phone', {}],
+  ['after a failed read at start-up', { getDeviceLocale }],
+])('%s, the screen stays until the chosen language has been read', async (_, overrides) => {
+  const readCatalog = jest.fn().mockRejectedValue(new Error('No space left on device'));
+  await renderApp({ readCatalog, ...overrides });
   let resolveCatalog;
-  await renderApp({ readCatalog: () => new Promise((resolve) => (resolveCatalog = resolve)) });
+  readCatalog.mockImplementation(() => new Promise((resolve) => (resolveCatalog = resolve)));
   fireEvent.press(getTab('Settings'));
   await pressButton(/^Language/);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Deutsch' }));
-  await screen.findByRole('radio', { name: 'Deutsch', checked: true });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Français' }));
+  await screen.findByRole('radio', { name: 'Français', checked: true });
   expect(screen.getByRole('heading', { name: 'Language' })).toBeVisible();
 
-  await act(async () => resolveCatalog(readCatalogFile('de')));
-  expect(await screen.findByRole('heading', { name: 'Sprache' })).toBeVisible();
+  await act(async () => resolveCatalog(readCatalogFile('fr')));
+  expect(await screen.findByRole('heading', { name: 'Langue' })).toBeVisible();
 });

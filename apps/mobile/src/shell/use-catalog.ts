@@ -1,5 +1,6 @@
 import type { Language } from '@seasick/core';
-import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { type Catalog, ENGLISH_CATALOG } from '../i18n/catalog';
 import { type Services, useServices } from '../services/services';
@@ -26,9 +27,9 @@ export function getCatalogQuery(
  * read fails, it returns English.
  */
 export function useCatalog(language: Language): LoadedCatalog | undefined {
-  const { data, isFetched } = useQuery({
-    ...getCatalogQuery(useServices(), language),
-    placeholderData: keepPreviousData,
-  });
-  return data ?? (isFetched ? ENGLISH : undefined);
+  const { data, isError } = useQuery(getCatalogQuery(useServices(), language));
+  const [previousCatalog, setPreviousCatalog] = useState(data);
+  const currentCatalog = data ?? (isError ? ENGLISH : previousCatalog);
+  if (currentCatalog !== previousCatalog) setPreviousCatalog(currentCatalog);
+  return currentCatalog;
 }
