@@ -55,6 +55,20 @@ test.each(['{"credit":', '{"credit":7}', '[]'])(
   },
 );
 
+test.each([
+  `id = cast(x'ff' AS text)`,
+  `fetched_fields = x'ff00ff'`,
+  `time = 'damaged'`,
+  'wave_height_m = 1e999',
+])('exports an entry with %s once, with no invalid number', async (assignment) => {
+  const { connection, database } = await openTripDatabase([{ notes: 'a' }]);
+  await connection.execute(`UPDATE log_entries SET ${assignment}`);
+  const { records, file } = await exportDatabase(database);
+  expect(records).toMatchObject([{ Notes: 'a' }]);
+  // The archive is not compressed.
+  expect(Buffer.from(file.bytes).toString()).not.toMatch(/<v>(NaN|Infinity)/);
+});
+
 test('a read that fails on the second page fails the export', async () => {
   const { connection } = await openTripDatabase(buildVoyageEntries(1001));
   const execute = (sql, params) =>

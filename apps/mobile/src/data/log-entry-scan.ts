@@ -1,7 +1,7 @@
 import { memoize } from '@seasick/core';
 import { type Credit, creditSchema } from '@seasick/core/api';
 import { fetchedFieldsSchema, type LogEntry } from '@seasick/core/logbook';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
@@ -14,26 +14,33 @@ export const SCAN_PAGE_SIZE = 1000;
 /** Lets the screen update and the next query reach SQLite before a page occupies the thread. */
 const PAGE_DELAY_MS = 6;
 
+const OMITTED_KEYS = ['tripId', 'fetchOrigin', 'updatedAt'] as const;
+
 /** Entries with equal `fetchedFields` or `credit` share one object. */
-export interface ScannedEntry extends Omit<LogEntry, 'tripId' | 'fetchOrigin' | 'updatedAt'> {
+export interface ScannedEntry extends Omit<LogEntry, (typeof OMITTED_KEYS)[number]> {
   credit: Credit | null;
 }
 
-const { tripId, fetchOrigin, updatedAt, ...contentColumns } = getTableColumns(logEntries);
 const TEXT_COLUMNS = {
   ...pickColumns((column) => column.dataType === 'string'),
-  credit: sql`iif(json_valid(${fetchOrigin}), ${fetchOrigin} ->> 'credit', NULL)`,
+  credit: sql`iif(json_valid(${logEntries.fetchOrigin}), ${logEntries.fetchOrigin} ->> 'credit', NULL)`,
 };
 const NUMBER_COLUMNS = pickColumns((column) => column.dataType !== 'string');
 /** One JSON array crosses from SQLite faster than separate texts. JSON would round the numbers. */
-const SELECTION = { texts: sql`json_array${Object.values(TEXT_COLUMNS)}`, ...NUMBER_COLUMNS };
+const SELECTION = { texts: toJsonArray(Object.values(TEXT_COLUMNS)), ...NUMBER_COLUMNS };
 const ROW_KEYS = Object.keys({ ...TEXT_COLUMNS, ...NUMBER_COLUMNS });
 const EMPTY_ROW = Object.fromEntries<unknown>(ROW_KEYS.map((key) => [key, null]));
 
 function pickColumns(isPicked: (column: SQLiteColumn) => boolean): Record<string, SQLiteColumn> {
-  return Object.fromEntries(
-    Object.entries(contentColumns).filter(([, column]) => isPicked(column)),
-  );
+  const columns: Record<string, SQLiteColumn> = { ...getTableColumns(logEntries) };
+  for (const key of OMITTED_KEYS) delete columns[key];
+  return Object.fromEntries(Object.entries(columns).filter(([, column]) => isPicked(column)));
+}
+
+/** Without the cast, one value that was damaged into a blob would fail the query. */
+function toJsonArray(values: SQLWrapper[]): SQL {
+  const texts = values.map((value) => sql`cast(${value} AS text)`);
+  return sql`json_array(${sql.join(texts, sql`, `)})`;
 }
 
 /** Passes a whole trip to `processPage`, in time order. SQLite reads the next page meanwhile. */
@@ -44,14 +51,20 @@ export async function scanLogEntries(
 ): Promise<void> {
   const decodeRow = createRowDecoder();
 
+  async function readNextRows(rows: SqlValue[][]): Promise<SqlValue[][]> {
+    const lastRowOfFullPage = rows[SCAN_PAGE_SIZE - 1];
+    return lastRowOfFullPage ? readRows(database, tripId, decodeRow(lastRowOfFullPage)) : [];
+  }
+
   async function processRows(rows: SqlValue[][]): Promise<void> {
     await new Promise((resolve) => setTimeout(resolve, PAGE_DELAY_MS));
     processPage(rows.map(decodeRow));
   }
 
   let rows = await readRows(database, tripId, null);
-  for (let lastRow = rows.at(-1); lastRow; lastRow = rows.at(-1)) {
-    [rows] = await Promise.all([readRows(database, tripId, decodeRow(lastRow)), processRows(rows)]);
+  while (rows.length > 0) {
+    const [nextRows] = await Promise.all([readNextRows(rows), processRows(rows)]);
+    rows = nextRows;
   }
 }
 

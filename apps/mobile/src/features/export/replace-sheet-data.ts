@@ -4,6 +4,7 @@ import type { SheetData } from './sheet-data';
 
 const FIRST_SHEET_PATH = '/xl/worksheets/sheet1.xml';
 const SHEET_DATA_PATTERN = /<sheetData>.*<\/sheetData>/;
+/** The sheet's extent, as `<dimension>` and `<ignoredError>` state it. */
 const SHEET_RANGE_PATTERN = /A1:[A-Z]+\d+/g;
 
 /** Swaps the seed cells for the real rows. `CFB` is SheetJS's library for ZIP and other archives. */

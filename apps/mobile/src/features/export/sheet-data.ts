@@ -8,7 +8,7 @@ const LINE_HEIGHT_PT = 16;
 /** Excel's maximum. */
 const MAX_ROW_HEIGHT_PT = 409;
 
-/** Null, undefined and an empty string give a blank cell. */
+/** Null, undefined, an empty string and a number that is not finite give a blank cell. */
 export type CellValue = string | number | null | undefined;
 
 /**
@@ -35,25 +35,29 @@ export function createSheetData(numberFormats: string[]): SheetData {
   const seedCells: Cell[] = [];
   const maxTextLengths = numberFormats.map(() => 0);
   let rowCount = 0;
-  let styleCount = 0;
+  // Style 0 is always General.
+  let styleCount = 1;
   let textCount = 0;
 
-  const getStyleIndex = memoize((numberFormat: string) => {
+  const registerFormat = memoize((numberFormat: string) => {
     if (numberFormat === 'General') return 0;
     seedCells.push({ t: 'n', v: 0, z: numberFormat });
-    return ++styleCount;
+    return styleCount++;
   });
-  const getTextIndex = memoize((escapedText: string) => {
+  const registerEscapedText = memoize((escapedText: string) => {
     seedCells.push({ t: 's', v: escapedText });
     return textCount++;
   });
   const registerText = memoize((text: string) => {
     const escapedText = escapeCellText(text);
-    return { textIndex: getTextIndex(escapedText), lineCount: escapedText.split('\n').length };
+    return {
+      textIndex: registerEscapedText(escapedText),
+      lineCount: escapedText.split('\n').length,
+    };
   });
 
   // A cell is `<c r="B7" s="2"><v>1.5</v></c>`. These are its parts before and after the row number.
-  const columns = numberFormats.map(getStyleIndex).map((styleIndex, index) => ({
+  const columns = numberFormats.map(registerFormat).map((styleIndex, index) => ({
     index,
     tagStart: `<c r="${utils.encode_col(index)}`,
     numberTagEnd: styleIndex === 0 ? '"><v>' : `" s="${styleIndex}"><v>`,
@@ -68,6 +72,7 @@ export function createSheetData(numberFormats: string[]): SheetData {
     for (const { index, tagStart, numberTagEnd } of columns) {
       const value = values[index];
       if (typeof value === 'number') {
+        if (!Number.isFinite(value)) continue;
         tokens.push(tagStart, rowName, numberTagEnd, value, '</v></c>');
       } else if (value) {
         const { textIndex, lineCount } = registerText(value);
