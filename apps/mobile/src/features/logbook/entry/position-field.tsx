@@ -32,9 +32,10 @@ export function PositionField({
     if (!positionText?.trim())
       return showsRequiredError ? t('logbook.entry.positionRequired') : undefined;
     const result = parsePosition(positionText);
-    // Every position is in an invalid format until enough of it has been typed.
-    if (result.ok || (isFocused && result.error === 'invalidFormat')) return undefined;
-    return t(`map.positionErrors.${result.error}`);
+    if (result.ok) return undefined;
+    // A valid position has these errors until enough of it has been typed.
+    const isIncomplete = result.error === 'invalidFormat' || result.error === 'ambiguousPair';
+    return isFocused && isIncomplete ? undefined : t(`map.positionErrors.${result.error}`);
   }
 
   function selectPosition(selected: Position): void {
