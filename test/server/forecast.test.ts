@@ -100,6 +100,7 @@ describe('a malformed request', () => {
     ...['', 'now', '1748786400', '2025-06-01', '2025-06-01T14:00:00', '2025-06-31T14:00:00Z'].map(
       (text) => ['time', text],
     ),
+    ...['+02:60', '+24:00'].map((offset) => ['time', `2025-06-01T14:00:00${offset}`]),
   ])('%s="%s" is a 400 that names the parameter', async (name, text) => {
     const { status, body } = await server.getForecast({ [name]: text });
 

@@ -45,7 +45,13 @@ test('empty variables take their defaults', () => {
 });
 
 test('trusted proxies can be named ranges, addresses and CIDR ranges', () => {
-  const proxies = ['loopback', '192.0.2.1', '10.0.0.0/8', '::1', '2001:db8::/32'];
+  const proxies = [
+    'loopback',
+    '192.0.2.1',
+    '10.0.0.0/8',
+    '0:0:0:0:0:ffff:10.0.0.1',
+    '2001:db8::/32',
+  ];
   const settings = parseSettings({ ...REQUIRED_SETTINGS, TRUSTED_PROXIES: proxies.join(', ') });
 
   expect(settings.trustedProxies).toEqual(proxies);

@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { z } from 'zod';
 
 import { isConnectionString } from './database/connection-config';
@@ -5,7 +7,7 @@ import type { OpenMeteoOptions } from './provider/open-meteo';
 import { CUSTOMER_ORIGINS, FREE_ORIGINS } from './provider/open-meteo-endpoints';
 
 /** Fastify's names for the ranges that cannot be reached from the internet. */
-const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'] as const;
+const PRIVATE_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'] as const;
 const FREE_HOSTNAMES = Object.values(FREE_ORIGINS).map((origin) => new URL(origin).hostname);
 
@@ -30,10 +32,18 @@ const originSchema = z
   )
   .transform((url) => url.origin);
 
-const proxyTextSchema = z.string(
-  withMessage(`must be "none" or a list of addresses, CIDR ranges, ${PRIVATE_RANGES.join(', ')}`),
-);
-const proxySchema = z.union([z.enum(PRIVATE_RANGES), proxyTextSchema.ip(), proxyTextSchema.cidr()]);
+function isAddressOrRange(text: string): boolean {
+  const [, address = '', prefixLength = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(text) ?? [];
+  const maxPrefixLength = isIP(address) === 4 ? 32 : 128;
+  return isIP(address) !== 0 && Number(prefixLength) <= maxPrefixLength;
+}
+
+const proxySchema = z
+  .string()
+  .refine(
+    (text) => PRIVATE_RANGES.includes(text) || isAddressOrRange(text),
+    `must be "none" or a list of addresses, CIDR ranges, ${PRIVATE_RANGES.join(', ')}`,
+  );
 
 const environmentSchema = z.object({
   DATABASE_URL: z
@@ -106,7 +116,7 @@ function parseEnvironment(variables: Record<string, string | undefined>): Enviro
   const result = environmentSchema.safeParse(Object.fromEntries(entries));
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}`);
-  throw new SettingsError(problems.join('\n'));
+  throw new SettingsError([...new Set(problems)].join('\n'));
 }
 
 function getOpenMeteoOptions(environment: Environment): OpenMeteoOptions {

@@ -85,8 +85,8 @@ test.each(['tripDurationH', 'peakG', 'weightedAccel'])('rejects an infinite %s',
   expect(parseText(text).error).toEqual({ kind: 'damaged', path: expect.stringContaining(key) });
 });
 
-test('rejects a credit whose link is not http or https', () => {
-  const text = BACKUP_TEXT.replace(/"url":"[^"]+"/, '"url":"tel:112"');
+test.each(['tel:112', 'https://a.example/\uFFFF'])('rejects the credit link %j', (url) => {
+  const text = BACKUP_TEXT.replace(/"url":"[^"]+"/, `"url":"${url}"`);
   expect(parseText(text).error).toEqual({ kind: 'damaged', path: expect.stringMatching(/\.url$/) });
 });
 

@@ -9,6 +9,8 @@ import type { SeriesLoader } from './series-loader';
 
 /** A spot takes 25 kB. */
 const MAX_SPOT_COUNT = 1_500;
+/** The grid of `roundPosition`. */
+const CELLS_PER_DEGREE = 100;
 
 interface CacheResult {
   /** Fresh unless `error` is set. Null when no series is recent enough to serve. */
@@ -26,9 +28,11 @@ interface MemoryCacheOptions {
   metrics: Metrics;
 }
 
-/** One integer for each part of each 0.01° cell. A string key takes several times as long to look up. */
+/** One integer for each part of each cell. A string key takes several times as long to look up. */
 function getCacheKey({ part, position }: SeriesKey): number {
-  const cellIndex = Math.round(position.lat * 100) * 36_000 + Math.round(position.lon * 100);
+  const rowIndex = Math.round(position.lat * CELLS_PER_DEGREE);
+  const columnIndex = Math.round(position.lon * CELLS_PER_DEGREE);
+  const cellIndex = rowIndex * 360 * CELLS_PER_DEGREE + columnIndex;
   return cellIndex * FORECAST_PARTS.length + FORECAST_PARTS.indexOf(part);
 }
 

@@ -39,7 +39,7 @@ export function registerForecastRoutes(
       },
     },
     async ({ query }, reply) => {
-      const timeMs = Date.parse(query.time);
+      const { time: timeMs } = query;
       if (isWithinHorizon(timeMs - getNowMs())) return service.getForecast(query, timeMs);
       return reply.code(400).send({
         code: TIME_OUT_OF_RANGE,

@@ -22,7 +22,7 @@ const responseSchema = z.object({
   longitude: z.number().finite().nullable(),
   hourly_units: z.record(z.string(), z.string()),
   hourly: z
-    .object({ time: z.tuple([z.number()]).rest(z.number()).refine(isHourlySequence) })
+    .object({ time: z.tuple([z.number().finite()]).rest(z.number()).refine(isHourlySequence) })
     .catchall(z.array(z.number().nullable())),
 });
 type OpenMeteoResponse = z.infer<typeof responseSchema>;

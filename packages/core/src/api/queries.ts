@@ -30,19 +30,23 @@ function normalizeTime(time: string): string {
     .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'); // A time without seconds.
 }
 
+const timeMsSchema = parameterSchema
+  .transform((text, context) => {
+    const time = normalizeTime(text);
+    // The pattern checks the calendar date, and `Date.parse` the offset.
+    const timeMs = TIME_PATTERN.test(time) ? Date.parse(time) : NaN;
+    if (!Number.isNaN(timeMs)) return timeMs;
+    context.addIssue({
+      code: 'custom',
+      message: 'must be an ISO 8601 time with Z or a UTC offset, such as 2025-06-01T14:00:00Z',
+    });
+    return z.NEVER;
+  })
+  .describe('ISO 8601 with Z or a UTC offset, from 24 hours ago to 7 days ahead');
+
 export const outlookQuerySchema = z.object({
   lat: createDegreesSchema(90),
   lon: createDegreesSchema(180),
 });
 
-export const forecastQuerySchema = outlookQuerySchema.extend({
-  time: z
-    .preprocess(
-      (time) => (typeof time === 'string' ? normalizeTime(time.trim()) : time),
-      parameterSchema.regex(
-        TIME_PATTERN,
-        'must be an ISO 8601 time with Z or a UTC offset, such as 2025-06-01T14:00:00Z',
-      ),
-    )
-    .describe('ISO 8601 with Z or a UTC offset, from 24 hours ago to 7 days ahead'),
-});
+export const forecastQuerySchema = outlookQuerySchema.extend({ time: timeMsSchema });

@@ -17,7 +17,7 @@ export const creditSchema = z.object({
   url: z
     .string()
     .url()
-    .regex(/^https?:\/\//i)
+    .regex(/^https?:\/\/[!-~]+$/i)
     .nullable(),
 });
 export type Credit = z.infer<typeof creditSchema>;
