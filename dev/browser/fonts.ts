@@ -13,9 +13,11 @@ const FONT_FACES = [
 ];
 
 /** Phones have the same faces built in, through expo-font's config plugin. */
-export function registerFonts(): void {
+export function loadFonts(): void {
   for (const { family, weight, assetId } of FONT_FACES) {
     const source = `url("${Asset.fromModule(assetId).uri}")`;
-    document.fonts.add(new FontFace(family, source, { weight, display: 'swap' }));
+    const face = new FontFace(family, source, { weight, display: 'swap' });
+    document.fonts.add(face);
+    face.load().catch((error: unknown) => console.warn(`Font ${family} failed to load`, error));
   }
 }

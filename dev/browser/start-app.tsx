@@ -11,7 +11,6 @@ import { openDatabase } from './database';
 import { DateTimeInput } from './date-time-input';
 import { fileService } from './files';
 import { DevControl } from './dev-control/dev-control';
-import { registerFonts } from './fonts';
 import { createForecastSwitch } from './forecast-switch';
 import { locationSource } from './location';
 import { openMapDatabase } from './map-database';
@@ -46,7 +45,6 @@ const services: Services = {
 
 // Hides inactive tabs, as phones do by default.
 enableScreens();
-registerFonts();
 ignoreStrayClicks();
 registerRootComponent(() => (
   <>
