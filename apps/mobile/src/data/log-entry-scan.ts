@@ -32,9 +32,12 @@ const ROW_KEYS = Object.keys({ ...TEXT_COLUMNS, ...NUMBER_COLUMNS });
 const EMPTY_ROW = Object.fromEntries<unknown>(ROW_KEYS.map((key) => [key, null]));
 
 function pickColumns(isPicked: (column: SQLiteColumn) => boolean): Record<string, SQLiteColumn> {
-  const columns: Record<string, SQLiteColumn> = { ...getTableColumns(logEntries) };
-  for (const key of OMITTED_KEYS) delete columns[key];
-  return Object.fromEntries(Object.entries(columns).filter(([, column]) => isPicked(column)));
+  const omittedKeys = new Set<string>(OMITTED_KEYS);
+  return Object.fromEntries(
+    Object.entries(getTableColumns(logEntries)).filter(
+      ([key, column]) => !omittedKeys.has(key) && isPicked(column),
+    ),
+  );
 }
 
 /** Without the cast, one value that was damaged into a blob would fail the query. */
