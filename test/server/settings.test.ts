@@ -72,6 +72,7 @@ test.each([
   ['METRICS_PORT', '8787'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['RATE_LIMIT_PER_MINUTE', '1.5'],
+  ['RATE_LIMIT_PER_MINUTE', '1e30'],
   ['OPEN_METEO_API_KEY', 'two words'],
   ['OPEN_METEO_MARINE_URL', 'marine.example'],
   ['OPEN_METEO_MARINE_URL', 'https://marine.example/v1/marine'],

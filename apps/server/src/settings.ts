@@ -64,6 +64,7 @@ const environmentSchema = z.object({
     .number(withMessage('must be a positive integer'))
     .int()
     .positive()
+    .safe()
     .default(120),
   TRUSTED_PROXIES: z
     .string()

@@ -79,6 +79,14 @@ test.each([
   expect(result).toEqual({ error: { kind: 'damaged', path: `data.logEntries.0.${key}` } });
 });
 
+test.each(['2027-07-01T05:00Z', '2027-02-30T05:00:00Z', '2027-07-01T06:00:00+01:00'])(
+  'rejects the target time %s',
+  (time) => {
+    const result = parseEditedBackup(({ data }) => (data.predictions[0].targetTime = time));
+    expect(result).toEqual({ error: { kind: 'damaged', path: 'data.predictions.0.targetTime' } });
+  },
+);
+
 // JSON.parse reads 1e999 as Infinity.
 test.each(['tripDurationH', 'peakG', 'weightedAccel'])('rejects an infinite %s', (key) => {
   const text = BACKUP_TEXT.replace(new RegExp(`"${key}":[\\d.]+`), `"${key}":1e999`);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { forecastSchema } from '../api/responses';
+import { forecastSchema, utcTimeSchema } from '../api/responses';
 import { BOAT_TYPES } from '../boat';
 import { MAX_SCORE, PREDICTION_SOURCES, VERDICTS } from '../comfort';
 import {
@@ -65,7 +65,7 @@ export const settingsSchema = z.object({
 export const predictionSchema = z.object({
   id: idSchema,
   createdAt: instantSchema,
-  targetTime: z.string().datetime(),
+  targetTime: utcTimeSchema,
   spot: spotSchema.nullable(),
   // A flat calm and a forecast hour can lie outside the Predict form's ranges.
   waveHeightM: magnitudeSchema,

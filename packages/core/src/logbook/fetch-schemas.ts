@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { creditSchema } from '../api/responses';
+import { creditSchema, utcTimeSchema } from '../api/responses';
 import { WEATHER_KEYS } from '../weather';
 import type { FetchOrigin } from './records';
 
@@ -9,6 +9,6 @@ export const fetchedFieldsSchema = z.array(z.enum(WEATHER_KEYS));
 export const fetchOriginSchema: z.ZodType<FetchOrigin> = z.object({
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  time: z.string().datetime(),
+  time: utcTimeSchema,
   credit: creditSchema,
 });
