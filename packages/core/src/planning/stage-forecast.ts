@@ -2,6 +2,7 @@ import type { ForecastHour, Outlook } from '../api/responses';
 import type { Boat } from '../boat';
 import { findHazards, findWeatherHazards, type Hazard } from '../comfort/hazards';
 import { type Comfort, predictComfort } from '../comfort/predict-comfort';
+import { memoize } from '../memoize';
 import { isDaylight } from '../time/daylight';
 import { HOUR_MS } from '../time/durations';
 import { hasWaves, type Sea } from '../weather';
@@ -35,7 +36,9 @@ export function createStageForecast(
   );
   const boatOnCourse = { ...boat, headingDeg: stage.headingDeg };
   // Neighbouring departures share most of their hours.
-  const ratedHours = new Map<number, StageHour>();
+  const getRatedHour = memoize((hourIndex: number) =>
+    rateHour(stage, hourIndex * HOUR_MS, forecastByHourIndex.get(hourIndex), boatOnCourse),
+  );
 
   return {
     hasWaveData: forecastHours.some(hasWaves),
@@ -44,11 +47,7 @@ export function createStageForecast(
       const lastIndex = Math.round(departureH + stage.endH);
       const hours: StageHour[] = [];
       for (let index = Math.round(departureH + stage.startH); index <= lastIndex; index++) {
-        const hour =
-          ratedHours.get(index) ??
-          rateHour(stage, index * HOUR_MS, forecastByHourIndex.get(index), boatOnCourse);
-        ratedHours.set(index, hour);
-        hours.push(hour);
+        hours.push(getRatedHour(index));
       }
       return hours;
     },

@@ -7,8 +7,8 @@ export type Cell = CellObject | undefined;
 export const BLANK_CELL: Cell = undefined;
 
 /** A string cell is never evaluated, even when it starts with "=". */
-export function createTextCell(text: string | null | undefined): Cell {
-  return text ? { t: 's', v: escapeCellText(text) } : BLANK_CELL;
+export function createTextCell(text: string): Cell {
+  return { t: 's', v: escapeCellText(text) };
 }
 
 export function createLinkCell(url: string | null): Cell {
