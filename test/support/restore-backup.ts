@@ -21,10 +21,15 @@ export function getDialogButton(page: Page, name: string) {
   return page.getByRole('dialog').getByRole('button', { name, exact: true });
 }
 
+/** Starts from the Settings screen. */
+export async function restoreBackupFile(page: Page, bytes: Uint8Array) {
+  await pickBackupFile(page, bytes);
+  await getDialogButton(page, 'Restore').click();
+  await getText(page, 'Backup restored').waitFor();
+}
+
 /** Seeds an app that is open in English, through Restore. It ends on the Settings screen. */
 export async function restoreBackup(page: Page, data: Partial<UserData>) {
   await selectTab(page, 'Settings');
-  await pickBackupFile(page, buildBackupFile(data));
-  await getDialogButton(page, 'Restore').click();
-  await getText(page, 'Backup restored').waitFor();
+  await restoreBackupFile(page, buildBackupFile(data));
 }
