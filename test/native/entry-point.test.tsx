@@ -41,12 +41,12 @@ beforeAll(async () => {
 });
 
 /** Renders the component that the entry point registered, as the native host does. */
-async function launchApp(languageTag = 'en-GB') {
+async function launchApp(languageTag = 'en-GB', calculateLabel = 'Calculate') {
   NativeModules.RNLocalize.getLocales = () => [{ languageTag }];
   const [, getRootComponent] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
   const RootComponent = getRootComponent();
   render(<RootComponent />);
-  await screen.findAllByRole('heading');
+  await screen.findByRole('button', { name: calculateLabel });
 }
 
 async function predictGentleSwell() {
@@ -69,7 +69,7 @@ test('hides the splash screen once Predict is showing', async () => {
 });
 
 test('a Greek phone starts in Greek, from the catalogue asset', async () => {
-  await launchApp('el-GR');
+  await launchApp('el-GR', 'Υπολογισμός');
   expect(screen.getByRole('button', { name: 'Υπολογισμός' })).toBeVisible();
 });
 
