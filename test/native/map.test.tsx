@@ -59,6 +59,19 @@ test('a typed position is picked even if the map database cannot be opened', asy
   expect(await screen.findByLabelText('Pin at 50°30.0′N 000°30.0′W')).toBeVisible();
 });
 
+test('a load that fails before the first layout is not repeated by that layout', async () => {
+  const openFailingDatabase = jest.fn(() => Promise.reject(new Error('out of memory')));
+  await renderApp({ openMapDatabase: openFailingDatabase });
+  pressButton('Pick on map');
+  await screen.findByText('The map could not be loaded');
+  openFailingDatabase.mockClear();
+
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 500 } },
+  });
+  expect(openFailingDatabase).not.toHaveBeenCalled();
+});
+
 test('a late GPS fix does not replace a position picked meanwhile', async () => {
   let resolveFix;
   const fix = new Promise((resolve) => (resolveFix = resolve));

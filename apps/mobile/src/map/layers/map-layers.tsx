@@ -27,7 +27,8 @@ export function MapLayers({
   lines,
   hasCrosshair,
 }: MapLayersProps): ReactNode {
-  const { data: database } = useMapDatabase();
+  // The layers mount after `MapView`, which has already tried the load and offers the retry.
+  const { data: database } = useMapDatabase({ retryOnMount: false });
   const range = useTileRange(camera, size);
   if (!range) return null;
   return (
