@@ -39,6 +39,8 @@ for (const [language, colorScheme] of [
     await page.emulateMedia({ colorScheme });
     for await (const screenName of visitEveryScreen(page, language)) {
       await waitForFades(page);
+      // react-native-web sets a modal's role in a render that follows the end of its fade.
+      await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
       // Legacy mode runs in the page itself, which is much faster and enough without iframes.
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       expect
