@@ -18,6 +18,10 @@ function acquireTabLock(): Promise<void> {
 
 let hasTabLock = false;
 
+export function ownsDatabaseFiles(): boolean {
+  return hasTabLock;
+}
+
 async function connectToDatabase(): Promise<SqlConnection> {
   if (!hasTabLock) await acquireTabLock();
   hasTabLock = true;

@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@seasick/core';
 
 import { readCatalog } from './catalogs';
+import { ownsDatabaseFiles } from './database';
 import { openMapDatabase } from './map-database';
 
 const IDLE_TIMEOUT_MS = 300;
@@ -17,5 +18,6 @@ function downloadAssets(): void {
  * after the app's own database has opened: two concurrent first opens fail in the browser.
  */
 export function preloadAssets(): void {
-  requestIdleCallback(downloadAssets, { timeout: IDLE_TIMEOUT_MS });
+  // Started while another tab holds its files, expo-sqlite would fail until the page is reloaded.
+  if (ownsDatabaseFiles()) requestIdleCallback(downloadAssets, { timeout: IDLE_TIMEOUT_MS });
 }

@@ -47,6 +47,8 @@ test('a second browser tab explains itself, and opens once the first has closed'
   const secondPage = await context.newPage();
   await secondPage.goto('/');
   await expect(getText(secondPage, /already open in another tab/)).toBeVisible();
+  // As long as it takes to read the message. Background work must not start SQLite meanwhile.
+  await secondPage.waitForTimeout(1500);
   await page.close();
   await pressButton(secondPage, 'Try again');
   await expect(getButton(secondPage, 'Calculate')).toBeVisible();
